@@ -1,0 +1,139 @@
+import { type FeeTable, getFullFeeCents, getMinimumFeeCents } from '../../law/feeTables';
+import { getLimit } from '../../law/lawData';
+import type { LawVersion } from '../../law/lawVersions';
+import { findScheduleAmount, getRateThousandths } from '../../law/schedules';
+import { applyRate } from '../../money/arithmetic';
+import { type CostLine, createLine, type LineType, type RatedValue } from './costLine';
+
+/** The table and law version that price the value-based fees of one invoice. */
+export type Tariff = { table: FeeTable; lawVersion: LawVersion };
+
+/** Looks up the 1.0 fee. The value is capped under § 22 Abs. 2 RVG and § 39 Abs. 2 GKG. */
+export function rateValue(
+  { table, lawVersion }: Tariff,
+  rateThousandths: number,
+  valueCents: number,
+): RatedValue {
+  const baseValueCents = Math.min(valueCents, getLimit('maximumValueCents', lawVersion));
+  const fullFeeCents = getFullFeeCents(table, lawVersion, baseValueCents);
+  return { table, lawVersion, rateThousandths, baseValueCents, fullFeeCents };
+}
+
+/** Wertgebühr: the rate times the 1.0 fee, rounded half-up, and at least the minimum fee. */
+export function calculateFeeCents(rated: RatedValue): number {
+  return Math.max(
+    applyRate(rated.fullFeeCents, rated.rateThousandths),
+    getMinimumFeeCents(rated.table, rated.lawVersion),
+  );
+}
+
+/** Erhöhungsgebühr (VV 1008) for clients who share one subject matter. */
+export function calculateClientIncreaseThousandths(
+  clientCount: number,
+  lawVersion: LawVersion,
+): number {
+  return Math.min(
+    (clientCount - 1) * getRateThousandths('VV', '1008', lawVersion),
+    getLimit('maximumClientIncreaseThousandths', lawVersion),
+  );
+}
+
+/** Applies the bounds that a schedule entry sets for itself, such as the minimum of KV 1100. */
+function applyEntryBounds(feeCents: number, tariff: Tariff, code: string): number {
+  const amount = findScheduleAmount(tariff.table === 'gkg' ? 'KV' : 'VV', code, tariff.lawVersion);
+  if (amount?.kind !== 'rate') {
+    return feeCents;
+  }
+  return Math.min(Math.max(feeCents, amount.minimumCents ?? 0), amount.maximumCents ?? Infinity);
+}
+
+function findBound(amountCents: number, rated: RatedValue): 'minimum' | 'maximum' | null {
+  const unboundedCents = applyRate(rated.fullFeeCents, rated.rateThousandths);
+  if (amountCents === unboundedCents) {
+    return null;
+  }
+  return amountCents > unboundedCents ? 'minimum' : 'maximum';
+}
+
+/** A value-based fee. `rateThousandths` is the rate before the VV 1008 increase. */
+export function createRateLine(
+  type: LineType,
+  code: string,
+  tariff: Tariff,
+  rateThousandths: number,
+  valueCents: number,
+  increaseThousandths = 0,
+): CostLine {
+  const rated = rateValue(tariff, rateThousandths + increaseThousandths, valueCents);
+  const amountCents = applyEntryBounds(calculateFeeCents(rated), tariff, code);
+  return createLine(type, tariff.table === 'gkg' ? 'KV' : 'VV', code, amountCents, {
+    kind: 'rate',
+    rated,
+    increaseThousandths,
+    bound: findBound(amountCents, rated),
+  });
+}
+
+/** A value-based fee at the rate that the schedule gives for `code`. */
+export function createScheduleLine(
+  type: LineType,
+  code: string,
+  tariff: Tariff,
+  valueCents: number,
+  increaseThousandths = 0,
+): CostLine {
+  const rateThousandths = getRateThousandths(
+    tariff.table === 'gkg' ? 'KV' : 'VV',
+    code,
+    tariff.lawVersion,
+  );
+  return createRateLine(type, code, tariff, rateThousandths, valueCents, increaseThousandths);
+}
+
+export type Credit = {
+  type: LineType;
+  /** The code of the earlier fee that is credited. */
+  code: string;
+  provision: string;
+  rated: RatedValue | null;
+  /** The credit as a positive amount, before it is limited to the fee it is credited against. */
+  amountCents: number;
+};
+
+/** Anrechnung: never exceeds the fee it is credited against, and has no minimum. */
+export function createCreditLine(
+  credit: Credit,
+  targetLine: CostLine,
+  absorbedCents = 0,
+): CostLine {
+  const { type, code, provision, rated, amountCents } = credit;
+  const creditedCents = Math.min(amountCents - absorbedCents, targetLine.amountCents);
+  // Subtraction instead of negation, which would give -0.
+  return createLine(type, targetLine.schedule, code, 0 - creditedCents, {
+    kind: 'credit',
+    provision,
+    rated,
+    unlimitedCents: amountCents,
+    absorbedCents,
+  });
+}
+
+/**
+ * Obergrenze (§ 15 Abs. 3 RVG, § 36 Abs. 3 GKG): fees on parts of a value may not exceed the fee
+ * at the highest rate on the whole value, which `rated` describes. Returns null if they do not.
+ */
+export function createCapLine(uncappedCents: number, rated: RatedValue): CostLine | null {
+  const limitCents = calculateFeeCents(rated);
+  if (uncappedCents <= limitCents) {
+    return null;
+  }
+  const provision =
+    rated.table === 'gkg' ? '§\u00A036 Abs.\u00A03 GKG' : '§\u00A015 Abs.\u00A03 RVG';
+  return createLine('feeCap', null, '', limitCents - uncappedCents, {
+    kind: 'cap',
+    provision,
+    rated,
+    limitCents,
+    uncappedCents,
+  });
+}
