@@ -1,0 +1,20 @@
+import type { Connectivity } from '../src/utils/device/services';
+
+export type FakeConnectivity = Connectivity & { setIsConnected(isConnected: boolean): void };
+
+/** Starts connected. */
+export function createFakeConnectivity(): FakeConnectivity {
+  let isConnected = true;
+  const listeners = new Set<(isConnected: boolean) => void>();
+  return {
+    checkIsConnected: async () => isConnected,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setIsConnected(nextIsConnected) {
+      isConnected = nextIsConnected;
+      listeners.forEach(listener => listener(isConnected));
+    },
+  };
+}
