@@ -1,0 +1,113 @@
+import * as v from 'valibot';
+import { findScheduleAmount } from '../../law/schedules';
+import type { CivilInput, InstanceInput } from './civilInput';
+import { INSTANCE_LEVELS } from './instanceSequence';
+
+/** `message` is a key of the `errors` catalog; `path` leads from the input to the field to change. */
+export type InputIssue = { message: string; path: (string | number)[] };
+
+/** A validation action that reports each issue at its field below the calculation's `input`. */
+export function checkInputIssues<Calculation>(
+  findIssues: (calculation: Calculation) => InputIssue[],
+): v.RawCheckAction<Calculation> {
+  return v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) {
+      return;
+    }
+    for (const { message, path } of findIssues(dataset.value)) {
+      addIssue({ message, path: [createPathItem('input'), ...path.map(createPathItem)] });
+    }
+  });
+}
+
+function createPathItem(key: string | number): v.UnknownPathItem {
+  return { type: 'unknown', origin: 'value', input: undefined, key, value: undefined };
+}
+
+function findCaseIssues(input: CivilInput): InputIssue[] {
+  const { outOfCourt, instances } = input;
+  const issues: InputIssue[] = [];
+  if (!outOfCourt && !input.paymentOrder && instances.length === 0) {
+    issues.push({ message: 'noStage', path: ['instances'] });
+  }
+  if (outOfCourt && !input.own.hasLawyer) {
+    issues.push({ message: 'outOfCourtWithoutLawyer', path: ['own', 'hasLawyer'] });
+  }
+  if (outOfCourt && outOfCourt.awardedValueCents > outOfCourt.disputeValueCents) {
+    issues.push({ message: 'awardedValueAboveValue', path: ['outOfCourt', 'awardedValueCents'] });
+  }
+  if (input.courtBranch === 'online' && instances.some(isBeforeOnlineProcedure)) {
+    issues.push({ message: 'onlineProcedureUnavailable', path: ['courtBranch'] });
+  }
+  return issues;
+}
+
+function isBeforeOnlineProcedure({ level, lawVersions }: InstanceInput): boolean {
+  return level === 'first' && !findScheduleAmount('KV', '1216', lawVersions.court);
+}
+
+function findInstanceIssues(
+  instance: InstanceInput,
+  index: number,
+  instances: InstanceInput[],
+): InputIssue[] {
+  const { level, isRemitted } = instance;
+  const previous = instances[index - 1];
+  const issues: InputIssue[] = [];
+
+  function addIssue(message: string, field: keyof InstanceInput): void {
+    issues.push({ message, path: ['instances', index, field] });
+  }
+
+  if (isRemitted && !instances.slice(0, index).some(earlier => earlier.level === level)) {
+    addIssue('remittalWithoutEarlierInstance', 'isRemitted');
+  }
+  if (
+    !isRemitted &&
+    previous &&
+    INSTANCE_LEVELS.indexOf(level) <= INSTANCE_LEVELS.indexOf(previous.level)
+  ) {
+    addIssue('instanceOutOfOrder', 'level');
+  }
+  if (instance.settledValueCents > instance.disputeValueCents) {
+    addIssue('settledValueAboveValue', 'settledValueCents');
+  }
+  if (instance.isTerminatedBeforeGrounds && (level === 'first' || isRemitted)) {
+    addIssue('terminationBeforeGroundsUnavailable', 'isTerminatedBeforeGrounds');
+  }
+  if (instance.ending === 'rejectionOrder' && level !== 'appeal') {
+    addIssue('rejectionOrderOutsideAppeal', 'ending');
+  }
+  if (instance.hasSubstitute && level === 'revision') {
+    addIssue('substituteInRevision', 'hasSubstitute');
+  }
+  return issues;
+}
+
+/** § 60 RVG and § 71 GKG: a later stage cannot fall under an older law than the stage before it. */
+function findLawVersionIssues({ outOfCourt, paymentOrder, instances }: CivilInput): InputIssue[] {
+  const stages = [
+    ...(paymentOrder ? [{ stage: paymentOrder, path: ['paymentOrder'] }] : []),
+    ...instances.map((stage, index) => ({ stage, path: ['instances', index] })),
+  ];
+  const issues: InputIssue[] = [];
+  for (const party of ['own', 'opponent', 'court'] as const) {
+    let previousVersion = party === 'own' ? outOfCourt?.lawVersion : undefined;
+    for (const { stage, path } of stages) {
+      if (previousVersion && stage.lawVersions[party] < previousVersion) {
+        issues.push({ message: 'lawVersionGoesBackwards', path: [...path, 'lawVersions', party] });
+      }
+      previousVersion = stage.lawVersions[party];
+    }
+  }
+  return issues;
+}
+
+/** The checks that involve more than one field. */
+export function findCivilInputIssues(input: CivilInput): InputIssue[] {
+  return [
+    ...findCaseIssues(input),
+    ...input.instances.flatMap(findInstanceIssues),
+    ...findLawVersionIssues(input),
+  ];
+}
