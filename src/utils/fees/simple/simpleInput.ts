@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { calculationEntries } from '../calculationEntries';
 import { feeRateSchema, valueCentsSchema } from '../inputSchemas';
 
 export const simpleInputSchema = v.strictObject({
@@ -8,3 +9,9 @@ export const simpleInputSchema = v.strictObject({
 });
 
 export type SimpleInput = v.InferOutput<typeof simpleInputSchema>;
+
+export const simpleCalculationSchema = v.strictObject({
+  kind: v.literal('simple'),
+  ...calculationEntries,
+  input: simpleInputSchema,
+});

@@ -1,0 +1,96 @@
+import { sumBy } from '../../money/arithmetic';
+import { type FieldIssue, findAmountRangeIssues } from '../fieldIssues';
+import type { CriminalInput, StageInput } from './criminalInput';
+import { STAGE_LEVELS } from './feeCodes';
+import { listStageRangeFees, type RangeFee } from './rangeFees';
+
+function createStageIssue(
+  stageIndex: number,
+  field: keyof StageInput,
+  message: string,
+): FieldIssue {
+  return { path: ['input', 'stages', stageIndex, field], message };
+}
+
+/** The court or the fine is required only where a fee depends on it. */
+function findMissingAnswerIssues(input: CriminalInput): FieldIssue[] {
+  const { procedureType, court, fineCents, stages } = input;
+  if (procedureType === 'regulatory') {
+    const needsFine = stages.some(({ level }) => level === 'preliminary' || level === 'first');
+    return needsFine && fineCents === undefined
+      ? [{ path: ['input', 'fineCents'], message: 'fineRequired' }]
+      : [];
+  }
+  const needsCourt = stages.some(
+    ({ level, hasDisposalFee }) => level === 'first' || (level === 'preliminary' && hasDisposalFee),
+  );
+  return needsCourt && court === undefined
+    ? [{ path: ['input', 'court'], message: 'criminalCourtRequired' }]
+    : [];
+}
+
+function findStageIssues(input: CriminalInput, stage: StageInput, index: number): FieldIssue[] {
+  const issues: FieldIssue[] = [];
+  const previous = input.stages[index - 1];
+  if (input.procedureType === 'regulatory' && stage.level === 'appeal') {
+    issues.push(createStageIssue(index, 'level', 'noRegulatoryAppeal'));
+  }
+  if (previous && STAGE_LEVELS.indexOf(stage.level) <= STAGE_LEVELS.indexOf(previous.level)) {
+    issues.push(createStageIssue(index, 'level', 'defenceStagesOutOfOrder'));
+  }
+  if (previous && stage.lawVersion < previous.lawVersion) {
+    issues.push(createStageIssue(index, 'lawVersion', 'defenceLawVersionGoesBack'));
+  }
+  if (stage.over5HoursDayCount + stage.over8HoursDayCount > stage.hearingDayCount) {
+    const field = stage.over8HoursDayCount > 0 ? 'over8HoursDayCount' : 'over5HoursDayCount';
+    issues.push(createStageIssue(index, field, 'moreLongDaysThanDays'));
+  }
+  return issues;
+}
+
+function findDayFeeIssues(stage: StageInput, stageIndex: number, fees: RangeFee[]): FieldIssue[] {
+  const { hearingDayFeesCents = [] } = stage;
+  const dayFees = fees.filter(fee => fee.firstDayIndex !== null);
+  if (hearingDayFeesCents.length > sumBy(dayFees, fee => fee.quantity)) {
+    return [createStageIssue(stageIndex, 'hearingDayFeesCents', 'moreDayFeesThanDays')];
+  }
+  // All days of a stage share one code, and so one range.
+  const [range] = dayFees;
+  if (range === undefined) {
+    return [];
+  }
+  return hearingDayFeesCents.flatMap((amountCents, dayIndex) =>
+    findAmountRangeIssues(
+      amountCents,
+      range,
+      ['input', 'stages', stageIndex, 'hearingDayFeesCents', dayIndex],
+      'defenceFeeOutOfRange',
+    ),
+  );
+}
+
+/** § 14 RVG. An amount for a code that does not arise has no effect and is not checked. */
+function findAmountIssues(input: CriminalInput, stage: StageInput, index: number): FieldIssue[] {
+  const fees = listStageRangeFees(input, stage, index);
+  const overrideIssues = fees.flatMap(fee =>
+    findAmountRangeIssues(
+      input.feeOverridesCents?.[fee.code],
+      fee,
+      ['input', 'feeOverridesCents', fee.code],
+      'defenceFeeOutOfRange',
+    ),
+  );
+  return [...overrideIssues, ...findDayFeeIssues(stage, index, fees)];
+}
+
+/** Amounts are checked last, because their ranges follow from the other answers. */
+export function findCriminalIssues(input: CriminalInput): FieldIssue[] {
+  const structureIssues = [
+    ...findMissingAnswerIssues(input),
+    ...input.stages.flatMap((stage, index) => findStageIssues(input, stage, index)),
+  ];
+  if (structureIssues.length > 0 || input.isAppointed) {
+    return structureIssues;
+  }
+  return input.stages.flatMap((stage, index) => findAmountIssues(input, stage, index));
+}

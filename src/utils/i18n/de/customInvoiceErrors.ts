@@ -1,0 +1,22 @@
+export const customInvoiceErrors = {
+  invoiceItemRequired: 'Bitte fügen Sie mindestens eine Gebühr hinzu.',
+  tooManyInvoiceItems: 'Eine Rechnung kann höchstens 100 Gebühren enthalten.',
+  tooManyInvoiceEntries: 'Möglich sind höchstens 30 Einträge dieser Art.',
+  descriptionTooLong: 'Die Bezeichnung darf höchstens 120 Zeichen lang sein.',
+  codeNotInLawVersion: 'Diese Nummer gibt es im gewählten Gebührenrecht nicht.',
+  codeNotPickable: 'Diese Nummer ergibt sich aus den übrigen Angaben der Rechnung.',
+  codeNeedsTreasury:
+    'Diese Gebühr entsteht nur bei Bestellung oder Beiordnung. Bitte wählen Sie die Staatskasse als Zahler.',
+  fieldNotForCode: 'Diese Angabe ist bei dieser Nummer nicht möglich.',
+  itemRateOutOfRange: 'Der Gebührensatz muss in diesem Rahmen liegen: {{expected}}.',
+  itemAmountOutOfRange: 'Der Betrag muss im Gebührenrahmen liegen: {{expected}}.',
+  itemAmountAboveMaximum: 'Der Betrag darf höchstens 1.000.000 € betragen.',
+  quantityOutOfRange: 'Die Anzahl muss zwischen 1 und 999 liegen.',
+  creditRateOutOfRange: 'Der anzurechnende Satz muss über 0 liegen und darf 5,0 nicht übersteigen.',
+  creditNeedsFee: 'Bitte wählen Sie die Gebühr, auf die angerechnet wird.',
+  capNeedsTwoItems: 'Bitte wählen Sie mindestens zwei Gebühren.',
+  capNeedsValueFees: 'Die Obergrenze des § 15 Abs. 3 RVG gilt nur für Wertgebühren.',
+  itemCappedTwice: 'Jede Gebühr kann nur zu einer Obergrenze gehören.',
+  monthCountOutOfRange: 'Möglich sind 1 bis 999 Monate.',
+  claimCountOutOfRange: 'Möglich sind 1 bis 30 Ansprüche.',
+};
