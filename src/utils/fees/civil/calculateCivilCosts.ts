@@ -1,0 +1,80 @@
+import { getScheduleAmount } from '../../law/schedules';
+import { convertToThousandths } from '../../money/arithmetic';
+import type { CalculationOptions } from '../inputSchemas';
+import {
+  buildReport,
+  buildStage,
+  type CostReport,
+  type ReportNote,
+  type Stage,
+} from '../invoice/costReport';
+import type { CivilInput, InstanceInput, OutOfCourtInput, PaymentOrderInput } from './civilInput';
+import { buildInstanceCourtInvoice, buildPaymentOrderCourtInvoice } from './courtInvoices';
+import {
+  buildInstanceInvoices,
+  buildOutOfCourtInvoice,
+  buildPaymentOrderInvoices,
+} from './lawyerInvoices';
+
+/** Schwellengebühr (Anm. 1 to VV 2300): a higher rate requires extensive or difficult work. */
+function isAboveThreshold({ businessFeeRate, lawVersion }: OutOfCourtInput): boolean {
+  const { thresholdRateThousandths } = getScheduleAmount('VV', '2300', lawVersion, 'rateRange');
+  return convertToThousandths(businessFeeRate) > (thresholdRateThousandths ?? Infinity);
+}
+
+function listNotes(input: CivilInput, stages: Stage[]): ReportNote[] {
+  const notes: ReportNote[] = [];
+  if (input.outOfCourt && isAboveThreshold(input.outOfCourt)) {
+    notes.push('businessFeeAboveThreshold');
+  }
+  if (stages.some(stage => stage.invoices.some(invoice => invoice.legalAid))) {
+    notes.push('legalAidTotalAtRegularFees');
+  }
+  if (
+    input.own.hasLawyer &&
+    input.instances.some(instance => instance.hasSubstitute || instance.travel)
+  ) {
+    notes.push('recoveryMayBeLimited');
+  }
+  return notes;
+}
+
+export function buildPaymentOrderStage(
+  input: CivilInput,
+  paymentOrder: PaymentOrderInput,
+  vatRate: number,
+): Stage {
+  const invoices = buildPaymentOrderInvoices(input, paymentOrder, vatRate);
+  invoices.push(buildPaymentOrderCourtInvoice(input, paymentOrder));
+  return buildStage('paymentOrder', 'paymentOrder', invoices);
+}
+
+export function buildInstanceStage(
+  input: CivilInput,
+  instance: InstanceInput,
+  vatRate: number,
+): Stage {
+  const invoices = buildInstanceInvoices(input, instance, vatRate);
+  invoices.push(buildInstanceCourtInvoice(input, instance));
+  const id = `instance${input.instances.indexOf(instance)}`;
+  return buildStage(id, instance.level, invoices, instance.ending, instance.isRemitted);
+}
+
+/** Every invoice of a civil case. Each stage carries its own law versions, resolved by the schema. */
+export function calculateCivilCosts(
+  input: CivilInput,
+  { vatRate }: CalculationOptions,
+): CostReport {
+  const stages: Stage[] = [];
+  if (input.outOfCourt) {
+    const invoice = buildOutOfCourtInvoice(input, input.outOfCourt, vatRate);
+    stages.push(buildStage('outOfCourt', 'outOfCourt', [invoice]));
+  }
+  if (input.paymentOrder) {
+    stages.push(buildPaymentOrderStage(input, input.paymentOrder, vatRate));
+  }
+  for (const instance of input.instances) {
+    stages.push(buildInstanceStage(input, instance, vatRate));
+  }
+  return buildReport(stages, listNotes(input, stages));
+}
