@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { LATEST_LAW_VERSION, type LawVersion } from '../../law/lawVersions';
 import { getScheduleAmount } from '../../law/schedules';
+import { calculationEntries } from '../calculationEntries';
+import { checkFields } from '../fieldIssues';
 import {
   amountCentsSchema,
   clientCountSchema,
@@ -9,15 +11,13 @@ import {
   hearingCountSchema,
   lawVersionSchema,
   valueCentsSchema,
-  vatRateSchema,
 } from '../inputSchemas';
 import { ENDINGS } from '../invoice/costReport';
 import type { Party } from '../invoice/invoice';
 import { travelInputSchema } from '../invoice/travelInput';
-import { checkInputIssues, findCivilInputIssues } from './civilInputIssues';
+import { findCivilInputIssues } from './civilInputIssues';
 import { INSTANCE_LEVELS, MAXIMUM_INSTANCE_COUNT } from './instanceSequence';
 
-const DEFAULT_VAT_RATE = 0.19;
 const DEFAULT_BUSINESS_FEE_RATE = 1.3;
 const MAXIMUM_QUOTA_DENOMINATOR = 30_000_000;
 const BUSINESS_FEE_RANGE = getScheduleAmount('VV', '2300', LATEST_LAW_VERSION, 'rateRange');
@@ -177,22 +177,17 @@ export function resolveCivilInput(fields: CivilFields, lawVersion: LawVersion): 
   };
 }
 
-export const calculationOptionEntries = {
-  lawVersion: lawVersionSchema,
-  vatRate: v.optional(vatRateSchema, DEFAULT_VAT_RATE),
-};
-
 export const civilCalculationSchema = v.pipe(
   v.strictObject({
     kind: v.literal('civil'),
-    ...calculationOptionEntries,
+    ...calculationEntries,
     input: civilFieldsSchema,
   }),
   v.transform(calculation => ({
     ...calculation,
     input: resolveCivilInput(calculation.input, calculation.lawVersion),
   })),
-  checkInputIssues(calculation => findCivilInputIssues(calculation.input)),
+  checkFields(calculation => findCivilInputIssues(calculation.input, ['input'])),
 );
 
 export type CivilCalculation = v.InferOutput<typeof civilCalculationSchema>;

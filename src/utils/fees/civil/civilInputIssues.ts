@@ -1,32 +1,11 @@
-import * as v from 'valibot';
 import { findScheduleAmount } from '../../law/schedules';
+import type { FieldIssue } from '../fieldIssues';
 import type { CivilInput, InstanceInput } from './civilInput';
 import { INSTANCE_LEVELS } from './instanceSequence';
 
-/** `message` is a key of the `errors` catalog; `path` leads from the input to the field to change. */
-export type InputIssue = { message: string; path: (string | number)[] };
-
-/** A validation action that reports each issue at its field below the calculation's `input`. */
-export function checkInputIssues<Calculation>(
-  findIssues: (calculation: Calculation) => InputIssue[],
-): v.RawCheckAction<Calculation> {
-  return v.rawCheck(({ dataset, addIssue }) => {
-    if (!dataset.typed) {
-      return;
-    }
-    for (const { message, path } of findIssues(dataset.value)) {
-      addIssue({ message, path: [createPathItem('input'), ...path.map(createPathItem)] });
-    }
-  });
-}
-
-function createPathItem(key: string | number): v.UnknownPathItem {
-  return { type: 'unknown', origin: 'value', input: undefined, key, value: undefined };
-}
-
-function findCaseIssues(input: CivilInput): InputIssue[] {
+function findCaseIssues(input: CivilInput): FieldIssue[] {
   const { outOfCourt, instances } = input;
-  const issues: InputIssue[] = [];
+  const issues: FieldIssue[] = [];
   if (!outOfCourt && !input.paymentOrder && instances.length === 0) {
     issues.push({ message: 'noStage', path: ['instances'] });
   }
@@ -50,10 +29,10 @@ function findInstanceIssues(
   instance: InstanceInput,
   index: number,
   instances: InstanceInput[],
-): InputIssue[] {
+): FieldIssue[] {
   const { level, isRemitted } = instance;
   const previous = instances[index - 1];
-  const issues: InputIssue[] = [];
+  const issues: FieldIssue[] = [];
 
   function addIssue(message: string, field: keyof InstanceInput): void {
     issues.push({ message, path: ['instances', index, field] });
@@ -85,12 +64,12 @@ function findInstanceIssues(
 }
 
 /** § 60 RVG and § 71 GKG: a later stage cannot fall under an older law than the stage before it. */
-function findLawVersionIssues({ outOfCourt, paymentOrder, instances }: CivilInput): InputIssue[] {
+function findLawVersionIssues({ outOfCourt, paymentOrder, instances }: CivilInput): FieldIssue[] {
   const stages = [
     ...(paymentOrder ? [{ stage: paymentOrder, path: ['paymentOrder'] }] : []),
     ...instances.map((stage, index) => ({ stage, path: ['instances', index] })),
   ];
-  const issues: InputIssue[] = [];
+  const issues: FieldIssue[] = [];
   for (const party of ['own', 'opponent', 'court'] as const) {
     let previousVersion = party === 'own' ? outOfCourt?.lawVersion : undefined;
     for (const { stage, path } of stages) {
@@ -103,11 +82,11 @@ function findLawVersionIssues({ outOfCourt, paymentOrder, instances }: CivilInpu
   return issues;
 }
 
-/** The checks that involve more than one field. */
-export function findCivilInputIssues(input: CivilInput): InputIssue[] {
+/** The checks that involve more than one field. `inputPath` leads from the calculation to `input`. */
+export function findCivilInputIssues(input: CivilInput, inputPath: string[]): FieldIssue[] {
   return [
     ...findCaseIssues(input),
     ...input.instances.flatMap(findInstanceIssues),
     ...findLawVersionIssues(input),
-  ];
+  ].map(({ message, path }) => ({ message, path: [...inputPath, ...path] }));
 }

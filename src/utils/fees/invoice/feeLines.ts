@@ -1,7 +1,8 @@
 import { type FeeTable, getFullFeeCents, getMinimumFeeCents } from '../../law/feeTables';
 import { getLimit } from '../../law/lawData';
 import type { LawVersion } from '../../law/lawVersions';
-import { findScheduleAmount, getRateThousandths } from '../../law/schedules';
+import type { Schedule, ScheduleAmount } from '../../law/scheduleAmount';
+import { findScheduleAmount, getRateThousandths, getScheduleAmount } from '../../law/schedules';
 import { applyRate } from '../../money/arithmetic';
 import { type CostLine, createLine, type LineType, type RatedValue } from './costLine';
 
@@ -32,15 +33,21 @@ export function calculateClientIncreaseThousandths(
   clientCount: number,
   lawVersion: LawVersion,
 ): number {
+  if (clientCount === 1) {
+    return 0;
+  }
   return Math.min(
     (clientCount - 1) * getRateThousandths('VV', '1008', lawVersion),
     getLimit('maximumClientIncreaseThousandths', lawVersion),
   );
 }
 
+function getSchedule(tariff: Tariff): Schedule {
+  return tariff.table === 'gkg' ? 'KV' : 'VV';
+}
+
 /** Applies the bounds that a schedule entry sets for itself, such as the minimum of KV 1100. */
-function applyEntryBounds(feeCents: number, tariff: Tariff, code: string): number {
-  const amount = findScheduleAmount(tariff.table === 'gkg' ? 'KV' : 'VV', code, tariff.lawVersion);
+function applyEntryBounds(feeCents: number, amount: ScheduleAmount | undefined): number {
   if (amount?.kind !== 'rate') {
     return feeCents;
   }
@@ -55,6 +62,22 @@ function findBound(amountCents: number, rated: RatedValue): 'minimum' | 'maximum
   return amountCents > unboundedCents ? 'minimum' : 'maximum';
 }
 
+function createRatedLine(
+  type: LineType,
+  code: string,
+  rated: RatedValue,
+  increaseThousandths: number,
+  entryAmount: ScheduleAmount | undefined,
+): CostLine {
+  const amountCents = applyEntryBounds(calculateFeeCents(rated), entryAmount);
+  return createLine(type, getSchedule(rated), code, amountCents, {
+    kind: 'rate',
+    rated,
+    increaseThousandths,
+    bound: findBound(amountCents, rated),
+  });
+}
+
 /** A value-based fee. `rateThousandths` is the rate before the VV 1008 increase. */
 export function createRateLine(
   type: LineType,
@@ -65,13 +88,8 @@ export function createRateLine(
   increaseThousandths = 0,
 ): CostLine {
   const rated = rateValue(tariff, rateThousandths + increaseThousandths, valueCents);
-  const amountCents = applyEntryBounds(calculateFeeCents(rated), tariff, code);
-  return createLine(type, tariff.table === 'gkg' ? 'KV' : 'VV', code, amountCents, {
-    kind: 'rate',
-    rated,
-    increaseThousandths,
-    bound: findBound(amountCents, rated),
-  });
+  const entryAmount = findScheduleAmount(getSchedule(tariff), code, tariff.lawVersion);
+  return createRatedLine(type, code, rated, increaseThousandths, entryAmount);
 }
 
 /** A value-based fee at the rate that the schedule gives for `code`. */
@@ -82,12 +100,9 @@ export function createScheduleLine(
   valueCents: number,
   increaseThousandths = 0,
 ): CostLine {
-  const rateThousandths = getRateThousandths(
-    tariff.table === 'gkg' ? 'KV' : 'VV',
-    code,
-    tariff.lawVersion,
-  );
-  return createRateLine(type, code, tariff, rateThousandths, valueCents, increaseThousandths);
+  const entryAmount = getScheduleAmount(getSchedule(tariff), code, tariff.lawVersion, 'rate');
+  const rated = rateValue(tariff, entryAmount.rateThousandths + increaseThousandths, valueCents);
+  return createRatedLine(type, code, rated, increaseThousandths, entryAmount);
 }
 
 export type Credit = {

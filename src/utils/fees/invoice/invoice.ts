@@ -65,10 +65,14 @@ function createVatLine(baseCents: number, vatRate: number): CostLine {
 
 /** One lawyer's invoice for one matter: fees and credits, VV 7002, expenses, VAT. */
 export function buildLawyerInvoice(parts: LawyerInvoiceParts): Invoice {
-  const { party, role, payer, lawVersion, feeLines, expenseLines = [], vatFreeLines = [] } = parts;
-  const lines = [...feeLines, createExpenseAllowanceLine(feeLines, lawVersion), ...expenseLines];
+  const { party, role, payer, lawVersion, feeLines, expenseLines, vatFreeLines } = parts;
+  // Array spreads are measurably slower here, and this runs for every invoice on every keystroke.
+  const lines = feeLines.slice();
+  lines.push(createExpenseAllowanceLine(feeLines, lawVersion));
+  expenseLines?.forEach(line => lines.push(line));
   const vatLine = createVatLine(sumLineCents(lines), parts.vatRate);
-  lines.push(vatLine, ...vatFreeLines);
+  lines.push(vatLine);
+  vatFreeLines?.forEach(line => lines.push(line));
   const totalCents = sumLineCents(lines);
   const vatCents = vatLine.amountCents;
   return {

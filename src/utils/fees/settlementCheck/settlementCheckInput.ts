@@ -1,28 +1,27 @@
 import * as v from 'valibot';
+import { calculationEntries } from '../calculationEntries';
 import {
-  calculationOptionEntries,
   civilFieldsSchema,
   type CivilInput,
   costRuleSchema,
   resolveCivilInput,
 } from '../civil/civilInput';
-import { checkInputIssues, findCivilInputIssues, type InputIssue } from '../civil/civilInputIssues';
+import { findCivilInputIssues } from '../civil/civilInputIssues';
+import { checkFields, type FieldIssue } from '../fieldIssues';
 import { amountCentsSchema, percentSchema } from '../inputSchemas';
 
-function findIssues(civil: CivilInput): InputIssue[] {
-  if (civil.instances.length === 0) {
-    return [{ message: 'settlementCheckWithoutInstance', path: ['civil', 'instances'] }];
-  }
-  return findCivilInputIssues(civil).map(({ message, path }) => ({
-    message,
-    path: ['civil', ...path],
-  }));
+const CIVIL_PATH = ['input', 'civil'];
+
+function findIssues(civil: CivilInput): FieldIssue[] {
+  return civil.instances.length === 0
+    ? [{ message: 'settlementCheckWithoutInstance', path: [...CIVIL_PATH, 'instances'] }]
+    : findCivilInputIssues(civil, CIVIL_PATH);
 }
 
 export const settlementCheckCalculationSchema = v.pipe(
   v.strictObject({
     kind: v.literal('settlementCheck'),
-    ...calculationOptionEntries,
+    ...calculationEntries,
     input: v.strictObject({
       civil: civilFieldsSchema,
       winProbabilityPercent: percentSchema,
@@ -41,7 +40,7 @@ export const settlementCheckCalculationSchema = v.pipe(
       claimCents: input.claimCents ?? input.civil.disputeValueCents,
     },
   })),
-  checkInputIssues(calculation => findIssues(calculation.input.civil)),
+  checkFields(calculation => findIssues(calculation.input.civil)),
 );
 
 export type SettlementCheckInput = v.InferOutput<typeof settlementCheckCalculationSchema>['input'];
