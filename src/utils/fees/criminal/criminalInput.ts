@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { LawVersion } from '../../law/lawVersions';
 import { calculationEntries } from '../calculationEntries';
 import { checkFields } from '../fieldIssues';
 import {
@@ -8,7 +9,6 @@ import {
   MAXIMUM_REPETITION_COUNT,
 } from '../inputSchemas';
 import { travelInputSchema } from '../invoice/travelInput';
-import type { LawVersion } from '../../law/lawVersions';
 import { findCriminalIssues } from './criminalIssues';
 import { CRIMINAL_COURTS, PROCEDURE_TYPES, STAGE_LEVELS } from './feeCodes';
 import { fileInspectionSchema } from './fileInspection';

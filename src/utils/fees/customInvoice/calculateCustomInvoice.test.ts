@@ -94,6 +94,15 @@ describe('credits', () => {
   });
 });
 
+test("a consultation has no schedule number and carries the user's description", () => {
+  const items = [{ code: '', amountCents: 19_000, description: 'Erstberatung, § 34 RVG' }];
+  expect(listLines({ items })[0]).toMatchObject({
+    schedule: null,
+    amountCents: 19_000,
+    basis: { description: 'Erstberatung, § 34 RVG' },
+  });
+});
+
 test('VV 7001 replaces VV 7002', () => {
   const items = [{ code: '7001', amountCents: 3500 }, PROCEEDINGS_ITEM];
   expect(listLines({ items }).map(line => line.code)).toEqual(['3100', '7001', '7008']);

@@ -18,6 +18,7 @@ import {
   ADVICE_AID_CLIENT_FEE_CODE,
   type FeePricing,
   getFeePricing,
+  getFeeTable,
   isRegularFee,
   NO_CODE,
 } from './feePricing';
@@ -130,7 +131,7 @@ function listNotes(pricedItems: PricedItem[]): ReportNote[] {
     ({ item, pricing }) =>
       item.code === BUSINESS_FEE_CODE &&
       pricing.kind === 'rate' &&
-      (item.rate ?? 0) > (pricing.defaultRate ?? Infinity),
+      (item.rate ?? 0) > pricing.defaultRate,
   );
   return isAboveThreshold ? ['businessFeeAboveThreshold'] : [];
 }
@@ -143,10 +144,7 @@ export function calculateCustomInvoice(
   input: CustomInvoiceInput,
   options: CalculationOptions,
 ): CostReport {
-  const tariff: Tariff = {
-    table: input.payer === 'treasury' ? 'legalAid' : 'rvg',
-    lawVersion: options.lawVersion,
-  };
+  const tariff: Tariff = { table: getFeeTable(input.payer), lawVersion: options.lawVersion };
   const pricedItems = priceItems(input, tariff);
   for (const { itemIndexes } of input.caps) {
     appendCapLine(

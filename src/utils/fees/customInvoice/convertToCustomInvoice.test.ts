@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { CALCULATION_ARBITRARIES } from '../../../../test/fixtures/calculationArbitraries';
 import { calculateReport, type CalculationOf } from '../calculation';
 import { civilCalculationSchema } from '../civil/civilInput';
+import { criminalCalculationSchema } from '../criminal/criminalInput';
 import { convertToCustomInvoice } from './convertToCustomInvoice';
 import { customInvoiceCalculationSchema } from './customInvoiceInput';
 
@@ -34,6 +35,24 @@ test.each(['simple', 'civil', 'criminal'] as const)(
     );
   },
 );
+
+test('the copy joins trial days of equal amount', () => {
+  const stage = {
+    level: 'appeal',
+    hearingDayCount: 3,
+    hearingDayFeesCents: [20_000, 30_000, 20_000],
+  };
+  const calculation = v.parse(criminalCalculationSchema, {
+    kind: 'criminal',
+    lawVersion: '2025-06-01',
+    input: { procedureType: 'criminal', hasBasicFee: false, stages: [stage] },
+  });
+  expect(listOwnInvoices(calculation).map(convertToCustomInvoice)[0]?.items).toMatchObject([
+    { code: '4124' },
+    { code: '4126', amountCents: 20_000, quantity: 2 },
+    { code: '4126', amountCents: 30_000, quantity: 1 },
+  ]);
+});
 
 test('the copy keeps rates, the credit and both caps editable', () => {
   const calculation = v.parse(civilCalculationSchema, {

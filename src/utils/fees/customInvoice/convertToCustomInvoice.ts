@@ -1,10 +1,12 @@
 import { getRateThousandths, getTierCents } from '../../law/schedules';
 import { sumBy } from '../../money/arithmetic';
 import type { FileInspection } from '../criminal/fileInspection';
+import { MAXIMUM_REPETITION_COUNT } from '../inputSchemas';
 import type { CostLine, LineBasis, LineType } from '../invoice/costLine';
 import type { Invoice } from '../invoice/invoice';
 import type { TravelInput } from '../invoice/travelInput';
 import type { CreditInput, CustomInvoiceInput, FeeItem } from './customInvoiceInput';
+import { getFeeTable } from './feePricing';
 
 type BasisOf<Kind extends LineBasis['kind']> = Extract<LineBasis, { kind: Kind }>;
 
@@ -85,14 +87,21 @@ function convertToItem({ schedule, code, amountCents, basis }: CostLine): FeeIte
   }
 }
 
-/** A credit from another table, or one reduced under § 58 Abs. 2 RVG, is copied as its amount. */
+/**
+ * A credit is copied as its amount if a rate cannot express it: it is from another table, reduced
+ * under § 58 Abs. 2 RVG, or at half a rate that already has three decimals.
+ */
 function convertToCredit(
   { code, amountCents }: CostLine,
   { rated, absorbedCents }: BasisOf<'credit'>,
   itemIndex: number,
   payer: Invoice['payer'],
 ): CreditInput {
-  if (rated?.table !== (payer === 'treasury' ? 'legalAid' : 'rvg') || absorbedCents > 0) {
+  if (
+    rated?.table !== getFeeTable(payer) ||
+    absorbedCents > 0 ||
+    !Number.isInteger(rated.rateThousandths)
+  ) {
     return { kind: 'amount', itemIndex, code, amountCents: Math.abs(amountCents) };
   }
   return {
@@ -114,6 +123,22 @@ function isExtraValueFee({ type }: CostLine, itemIndex: number): boolean {
   );
 }
 
+/** Days of equal amount become one item, which keeps a long trial within the item limit. */
+function appendItem(items: FeeItem[], item: FeeItem): void {
+  const equalItem = items.find(
+    other =>
+      other.amountCents !== undefined &&
+      other.amountCents === item.amountCents &&
+      other.code === item.code &&
+      other.quantity + item.quantity <= MAXIMUM_REPETITION_COUNT,
+  );
+  if (equalItem) {
+    equalItem.quantity += item.quantity;
+  } else {
+    items.push(item);
+  }
+}
+
 /**
  * An editable copy of a lawyer's invoice from the simple, civil or criminal calculator. It has
  * the same total under `invoice.lawVersion` and the VAT rate of the original.
@@ -128,7 +153,7 @@ export function convertToCustomInvoice(invoice: Invoice): CustomInvoiceInput {
       if (isExtraValueFee(line, items.length)) {
         caps.push({ itemIndexes: [items.length - 1, items.length] });
       }
-      items.push(item);
+      appendItem(items, item);
     } else if (line.basis.kind === 'credit') {
       // A credit follows the fee that it reduces.
       credits.push(convertToCredit(line, line.basis, items.length - 1, invoice.payer));

@@ -27,6 +27,7 @@ test.each([
   [{ ...VALUE_ITEM, amountCents: 100 }, 'amountCents: fieldNotForCode'],
   [{ ...VALUE_ITEM, quantity: 2 }, 'quantity: fieldNotForCode'],
   [{ code: '2503', amountCents: 100 }, 'amountCents: fieldNotForCode'],
+  [{ code: '2503', description: 'Text' }, 'description: fieldNotForCode'],
   [{ code: '2503', quantity: 0 }, 'quantity: quantityOutOfRange'],
   [{ code: '2500', hasClientIncrease: true }, 'hasClientIncrease: fieldNotForCode'],
 ])('rejects the item %j', (item, expectedIssue) => {

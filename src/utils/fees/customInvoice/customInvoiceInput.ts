@@ -31,9 +31,10 @@ const rateSchema = v.pipe(
   v.check(rate => hasAtMostDecimals(rate, 3), 'tooManyRateDecimals'),
 );
 
-const descriptionSchema = v.optional(
-  v.pipe(v.string(), v.trim(), v.maxLength(MAXIMUM_DESCRIPTION_LENGTH, 'descriptionTooLong')),
-  '',
+const descriptionSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.maxLength(MAXIMUM_DESCRIPTION_LENGTH, 'descriptionTooLong'),
 );
 
 /** `getFeePricing` says which fields a code takes. `rate` and `amountCents` exclude VV 1008. */
@@ -53,6 +54,7 @@ const feeItemSchema = v.strictObject({
     1,
   ),
   hasClientIncrease: v.optional(v.boolean(), false),
+  description: v.optional(descriptionSchema),
 });
 
 const creditEntries = {
@@ -83,7 +85,7 @@ const capSchema = v.strictObject({
 });
 
 const disbursementSchema = v.strictObject({
-  description: descriptionSchema,
+  description: v.optional(descriptionSchema, ''),
   /** Net if the disbursement carries VAT. */
   amountCents: amountCentsSchema,
   isVatFree: v.optional(v.boolean(), false),
@@ -91,7 +93,7 @@ const disbursementSchema = v.strictObject({
 
 /** `amountCents` is the gross amount received. */
 const advanceSchema = v.strictObject({
-  description: descriptionSchema,
+  description: v.optional(descriptionSchema, ''),
   amountCents: amountCentsSchema,
 });
 

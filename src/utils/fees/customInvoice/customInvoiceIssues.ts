@@ -2,48 +2,43 @@ import type { LawVersion } from '../../law/lawVersions';
 import { convertToThousandths } from '../../money/arithmetic';
 import { formatRate } from '../../money/formatting';
 import { type FieldIssue, findAmountRangeIssues } from '../fieldIssues';
-import { MAXIMUM_FEE_RATE, MINIMUM_FEE_RATE } from '../inputSchemas';
 import type { CustomInvoiceInput, FeeItem } from './customInvoiceInput';
-import { type FeePricing, getFeePricing, isRegularFee } from './feePricing';
+import { type FeePricing, FREE_RATE_BOUNDS, getFeePricing, isRegularFee } from './feePricing';
 
-type ItemField = 'valueCents' | 'rate' | 'amountCents';
-type RatePricing = Omit<Extract<FeePricing, { kind: 'rate' }>, 'kind'>;
+type ItemField = 'valueCents' | 'rate' | 'amountCents' | 'quantity' | 'description';
 
-const DERIVED_RATE_PRICING: RatePricing = {
-  defaultRate: null,
-  minimumRate: MINIMUM_FEE_RATE,
-  maximumRate: MAXIMUM_FEE_RATE,
-};
-
-function requireField(item: FeeItem, field: ItemField): FieldIssue[] {
-  return item[field] === undefined ? [{ path: [field], message: 'required' }] : [];
-}
-
-function rejectFields(item: FeeItem, fields: ItemField[]): FieldIssue[] {
-  return fields
-    .filter(field => item[field] !== undefined)
-    .map(field => ({ path: [field], message: 'fieldNotForCode' }));
-}
-
-function findRateItemIssues(item: FeeItem, pricing: RatePricing): FieldIssue[] {
-  const { defaultRate, minimumRate, maximumRate } = pricing;
-  const issues = [
-    ...requireField(item, 'valueCents'),
-    ...(defaultRate === null ? requireField(item, 'rate') : []),
-    ...rejectFields(item, ['amountCents']),
+/** Each required field must be present, and no field that is neither required nor optional. */
+function findFieldIssues(
+  item: FeeItem,
+  requiredFields: ItemField[],
+  optionalFields: ItemField[],
+): FieldIssue[] {
+  const presence: [ItemField, boolean][] = [
+    ['valueCents', item.valueCents !== undefined],
+    ['rate', item.rate !== undefined],
+    ['amountCents', item.amountCents !== undefined],
+    ['quantity', item.quantity > 1],
+    ['description', Boolean(item.description)],
   ];
-  if (item.rate !== undefined && (item.rate < minimumRate || item.rate > maximumRate)) {
-    const bounds = [minimumRate, maximumRate].map(rate => formatRate(convertToThousandths(rate)));
-    issues.push({ path: ['rate'], message: 'itemRateOutOfRange', expected: bounds.join(' – ') });
-  }
-  if (item.quantity > 1) {
-    issues.push({ path: ['quantity'], message: 'fieldNotForCode' });
-  }
-  return issues;
+  return presence.flatMap(([field, isPresent]) => {
+    if (requiredFields.includes(field)) {
+      return isPresent ? [] : [{ path: [field], message: 'required' }];
+    }
+    return isPresent && !optionalFields.includes(field)
+      ? [{ path: [field], message: 'fieldNotForCode' }]
+      : [];
+  });
 }
 
-function findEnteredItemIssues(item: FeeItem): FieldIssue[] {
-  return [...requireField(item, 'amountCents'), ...rejectFields(item, ['valueCents', 'rate'])];
+function findRateIssues(
+  { rate }: FeeItem,
+  { minimumRate, maximumRate }: typeof FREE_RATE_BOUNDS,
+): FieldIssue[] {
+  if (rate === undefined || (rate >= minimumRate && rate <= maximumRate)) {
+    return [];
+  }
+  const bounds = [minimumRate, maximumRate].map(bound => formatRate(convertToThousandths(bound)));
+  return [{ path: ['rate'], message: 'itemRateOutOfRange', expected: bounds.join(' – ') }];
 }
 
 /** Paths are relative to the item. */
@@ -52,10 +47,10 @@ function findPricingIssues(item: FeeItem, pricing: FeePricing): FieldIssue[] {
     case 'unavailable':
       return [{ path: ['code'], message: pricing.reason }];
     case 'rate':
-      return findRateItemIssues(item, pricing);
+      return [...findFieldIssues(item, ['valueCents'], ['rate']), ...findRateIssues(item, pricing)];
     case 'range':
       return [
-        ...rejectFields(item, ['valueCents', 'rate']),
+        ...findFieldIssues(item, [], ['amountCents', 'quantity']),
         ...findAmountRangeIssues(
           item.amountCents,
           pricing,
@@ -64,13 +59,16 @@ function findPricingIssues(item: FeeItem, pricing: FeePricing): FieldIssue[] {
         ),
       ];
     case 'fixed':
-      return rejectFields(item, ['valueCents', 'rate', 'amountCents']);
+      return findFieldIssues(item, [], ['quantity']);
     case 'derived':
       return item.valueCents === undefined && item.rate === undefined
-        ? findEnteredItemIssues(item)
-        : findRateItemIssues(item, DERIVED_RATE_PRICING);
+        ? findFieldIssues(item, ['amountCents'], ['description'])
+        : [
+            ...findFieldIssues(item, ['valueCents', 'rate'], []),
+            ...findRateIssues(item, FREE_RATE_BOUNDS),
+          ];
     case 'actual':
-      return findEnteredItemIssues(item);
+      return findFieldIssues(item, ['amountCents'], ['description']);
   }
 }
 

@@ -30,7 +30,8 @@ function createValueFeeLine(
   return code === NO_CODE ? createLine('valueFee', null, code, line.amountCents, line.basis) : line;
 }
 
-function createAmountLine({ code, amountCents, quantity }: FeeItem, pricing: FeePricing): CostLine {
+function createAmountLine(item: FeeItem, pricing: FeePricing): CostLine {
+  const { code, amountCents, quantity, description = '' } = item;
   if (pricing.kind === 'range') {
     const unitCents = amountCents ?? pricing.defaultCents;
     return createRangeLine('scheduleFee', code, pricing, quantity, unitCents);
@@ -41,9 +42,8 @@ function createAmountLine({ code, amountCents, quantity }: FeeItem, pricing: Fee
   if (amountCents === undefined) {
     throw new Error(`VV ${code} has pricing kind "${pricing.kind}" and requires amountCents`);
   }
-  return quantity === 1
-    ? createLine('scheduleFee', 'VV', code, amountCents, { kind: 'entered', description: '' })
-    : createQuantityLine('scheduleFee', code, 'fee', quantity, amountCents);
+  const schedule = code === NO_CODE ? null : 'VV';
+  return createLine('scheduleFee', schedule, code, amountCents, { kind: 'entered', description });
 }
 
 /**
