@@ -1,6 +1,15 @@
+const REACT_NATIVE_PRESET = 'module:@react-native/babel-preset';
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [REACT_NATIVE_PRESET],
   plugins: ['react-native-worklets/plugin'],
-  // Metro resolves import() itself; Jest needs it compiled to require().
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  // A module of the app is evaluated at its first use, so that screens, schedule texts and help
+  // articles cost nothing at start.
+  overrides: [
+    {
+      test: './src',
+      exclude: /\.test\.tsx?$/,
+      presets: [[REACT_NATIVE_PRESET, { lazyImportExportTransform: () => true }]],
+    },
+  ],
 };

@@ -48,7 +48,11 @@ module.exports = [
   { ignores: ['build/', 'android/', 'ios/', 'vendor/'] },
   ...reactNativeConfig,
   {
-    rules: { 'no-nested-ternary': 'error', 'react-native/no-color-literals': 'error' },
+    rules: {
+      'react/react-in-jsx-scope': 'off',
+      'no-nested-ternary': 'error',
+      'react-native/no-color-literals': 'error',
+    },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -48,3 +48,13 @@ export function formatNumber(value: number): string {
 export function formatPercent(percent: number): string {
   return `${numberFormat.format(percent)}${NO_BREAK_SPACE}%`;
 }
+
+/** `19 %` for 0.19. */
+export function formatVatRate(vatRate: number): string {
+  return formatPercent(vatRate * 100);
+}
+
+/** `1,3` for the decimal rate 1.3. */
+export function formatFeeRate(feeRate: number): string {
+  return rateFormat.format(feeRate);
+}

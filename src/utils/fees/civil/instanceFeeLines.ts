@@ -21,7 +21,7 @@ import {
 import { getExtraValueCents, getHeldHearingCount } from './procedureFacts';
 
 /** VV 1010 requires this many hearings with witnesses or experts. */
-const EXTENSIVE_EVIDENCE_HEARING_COUNT = 3;
+export const EXTENSIVE_EVIDENCE_HEARING_COUNT = 3;
 
 /** One lawyer in one matter. `isAttending` is false for a main lawyer who sends a substitute. */
 export type Lawyer = { side: Side; role: Invoice['role']; isAttending: boolean };

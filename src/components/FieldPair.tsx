@@ -1,0 +1,22 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../context/theme/tokens';
+
+const MINIMUM_FIELD_WIDTH = 136;
+
+/** Two fields or buttons side by side, or stacked where width or font scale require it. */
+export function FieldPair({ children }: { children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {Children.map(children, child => (
+        <View style={[styles.cell, { flexBasis: MINIMUM_FIELD_WIDTH * fontScale }]}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.medium, rowGap: SPACING.tiny },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

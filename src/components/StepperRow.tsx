@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { createThemedStyles } from '../context/theme/theme';
+import { CONTROL_HIT_SLOP, RADII, SIZES, SPACING } from '../context/theme/tokens';
+import { stepFieldText, type StepRange } from '../utils/forms/fieldText';
+import { type FieldError, getVisibleError } from '../utils/forms/formResult';
+import type { HelpId } from '../utils/help/helpIds';
+import { FieldMessage } from './FieldMessage';
+import { HelpButton } from './HelpButton';
+import { Icon } from './Icon';
+import { NumberInput } from './NumberInput';
+import { RowLabel } from './RowLabel';
+import { Touchable } from './Touchable';
+import { useFieldFocus } from './useFieldFocus';
+
+const INPUT_WIDTH = 44;
+const BUTTON_WIDTH = 36;
+const MINIMUM_LABEL_WIDTH = 112;
+const BUTTON_HIT_SLOP = { top: CONTROL_HIT_SLOP, bottom: CONTROL_HIT_SLOP, left: 6, right: 6 };
+
+type Props = StepRange & {
+  label: string;
+  text: string;
+  onChangeText: (text: string) => void;
+  description?: string;
+  error?: FieldError;
+  hint?: string;
+  helpId?: HelpId;
+  isLocked?: boolean;
+};
+
+/** A count or a fee rate that can be typed, or stepped by 1 or 0.1. */
+export function StepperRow({
+  label,
+  text,
+  onChangeText,
+  kind,
+  minimum,
+  maximum,
+  ...props
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const focus = useFieldFocus();
+  // An empty stepper has no placeholder, so it names the missing value once the focus leaves.
+  const error = focus.isFocused ? getVisibleError(props.error, true) : props.error;
+
+  function renderButton(direction: 1 | -1): ReactElement {
+    return (
+      <Touchable
+        aria-label={t(direction === 1 ? 'common.increase' : 'common.decrease', { subject: label })}
+        hitSlop={BUTTON_HIT_SLOP}
+        onPress={() => onChangeText(stepFieldText(text, direction, { kind, minimum, maximum }))}
+        style={styles.button}
+      >
+        <Icon name={direction === 1 ? 'plus' : 'minus'} size={SIZES.smallIcon} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <View ref={focus.containerRef} collapsable={false}>
+      <View style={styles.row}>
+        <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH * fontScale }]}>
+          <RowLabel label={label} description={props.description} isLocked={props.isLocked} />
+        </View>
+        <View style={styles.controls}>
+          <View
+            style={[styles.stepper, focus.isFocused && styles.focused, error && styles.invalid]}
+          >
+            {renderButton(-1)}
+            <NumberInput
+              label={label}
+              kind={kind}
+              text={text}
+              onChangeText={onChangeText}
+              focus={focus}
+              variant="bodyStrong"
+              style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+            />
+            {renderButton(1)}
+          </View>
+          {props.helpId && <HelpButton helpId={props.helpId} subject={label} />}
+        </View>
+      </View>
+      <View style={(error !== undefined || props.hint !== undefined) && styles.message}>
+        <FieldMessage error={error} hint={props.hint} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  label: { flexGrow: 1, flexDirection: 'row', paddingRight: SPACING.tiny },
+  controls: { minHeight: SIZES.row, flexDirection: 'row', alignItems: 'center' },
+  stepper: {
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    borderRadius: RADII.chip,
+    borderWidth: SIZES.focusBorder,
+    borderColor: colors.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  button: {
+    width: BUTTON_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.chip,
+  },
+  input: { textAlign: 'center' },
+  message: { marginTop: -SPACING.small, paddingBottom: SPACING.medium },
+}));

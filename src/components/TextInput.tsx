@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
+import { useTheme } from '../context/theme/theme';
+import { type TextVariant, TYPOGRAPHY } from '../context/theme/tokens';
+
+type Props = TextInputProps & { variant: TextVariant };
+
+/** A themed input without a frame; the component around it draws the frame and the focus ring. */
+export function TextInput({ variant, style, ...inputProps }: Props): ReactElement {
+  const { colors, isDark } = useTheme();
+  // No lineHeight: it shifts the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  return (
+    <NativeTextInput
+      autoCorrect={false}
+      autoComplete="off"
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      cursorColor={colors.primary}
+      placeholderTextColor={colors.textMuted}
+      style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0, alignSelf: 'stretch', outlineWidth: 0, outlineStyle: 'solid' },
+});

@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CalculationKind, CalculationOf } from '../utils/fees/calculation';
+import { FORM_DEFINITIONS, type Forms } from '../utils/forms/formDefinitions';
+import type { LawVersion } from '../utils/law/lawVersions';
+import { createInitialDraft, type Draft, type Drafts, draftsSchema } from '../utils/storage/drafts';
+import type { SingletonRecord } from '../utils/storage/singletonRecord';
+
+type Origin = Draft<unknown>['origin'];
+
+export type DraftState = {
+  drafts: Drafts;
+  updateForm<Kind extends CalculationKind>(kind: Kind, changes: Partial<Forms[Kind]>): void;
+  setLawVersion(kind: CalculationKind, lawVersion: LawVersion | null): void;
+  resetDraft(kind: CalculationKind): void;
+  /** Replaces the draft, so the caller asks first if it has unsaved changes. */
+  loadCalculation<Kind extends CalculationKind>(
+    kind: Kind,
+    calculation: CalculationOf<Kind>,
+    origin: Origin,
+  ): void;
+  markSaved(kind: CalculationKind, origin: Origin): void;
+};
+
+export function createDraftStore(
+  record: SingletonRecord<Drafts>,
+  storedDrafts: Drafts | null,
+): StoreApi<DraftState> {
+  return createStore<DraftState>((set, get) => {
+    function updateDraft<Kind extends CalculationKind>(
+      kind: Kind,
+      changes: Partial<Draft<Forms[Kind]>>,
+    ): void {
+      const { drafts } = get();
+      set({ drafts: { ...drafts, [kind]: { ...drafts[kind], ...changes } } });
+      record.save(get().drafts);
+    }
+
+    return {
+      drafts: storedDrafts ?? v.parse(draftsSchema, {}),
+      updateForm: (kind, changes) =>
+        updateDraft(kind, {
+          form: { ...get().drafts[kind].form, ...changes },
+          hasUnsavedChanges: true,
+        }),
+      setLawVersion: (kind, lawVersion) =>
+        updateDraft(kind, { lawVersion, hasUnsavedChanges: true }),
+      resetDraft: kind => updateDraft(kind, createInitialDraft(kind)),
+      loadCalculation: (kind, calculation, origin) =>
+        updateDraft(kind, {
+          form: FORM_DEFINITIONS[kind].createForm(calculation),
+          lawVersion: calculation.lawVersion,
+          vatRate: calculation.vatRate,
+          origin,
+          hasUnsavedChanges: false,
+        }),
+      markSaved: (kind, origin) => updateDraft(kind, { origin, hasUnsavedChanges: false }),
+    };
+  });
+}

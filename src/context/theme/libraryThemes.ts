@@ -1,0 +1,45 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { Theme } from './theme';
+import { FONTS } from './tokens';
+
+export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal' } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: colors.primaryContainer,
+      background: colors.background,
+      surface: colors.surface,
+      surfaceVariant: colors.surfaceVariant,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textMuted,
+      outline: colors.fieldOutline,
+      outlineVariant: colors.divider,
+      error: colors.error,
+      inverseSurface: colors.inverseSurface,
+      inverseOnSurface: colors.onInverseSurface,
+      inversePrimary: colors.onInverseSurface,
+      backdrop: colors.backdrop,
+    },
+  };
+}
+
+export function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.pro,
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAppStores } from '../../context/storeHooks';
+import { RADII, SIZES, SPACING } from '../../context/theme/tokens';
+
+const MESSAGE_DURATION_MS = 3000;
+/** Clears the tab bar. */
+const BOTTOM_OFFSET = 64;
+
+export function MessageBar(): ReactElement | null {
+  const { message, dismissMessage } = useStore(useAppStores().messages);
+  useAnnouncement(message?.text ?? null);
+  if (!message) {
+    return null;
+  }
+  return (
+    <Snackbar
+      key={message.id}
+      visible
+      duration={MESSAGE_DURATION_MS}
+      onDismiss={dismissMessage}
+      elevation={0}
+      pointerEvents="none"
+      wrapperStyle={styles.wrapper}
+      style={styles.bar}
+    >
+      <Text color="onInverseSurface">{message.text}</Text>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: SIZES.column, alignSelf: 'center' },
+  bar: { marginHorizontal: SPACING.large, borderRadius: RADII.field },
+});

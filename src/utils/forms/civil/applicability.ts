@@ -1,0 +1,137 @@
+import { EXTENSIVE_EVIDENCE_HEARING_COUNT } from '../../fees/civil/instanceFeeLines';
+import { getNextInstanceOptions, type InstanceOption } from '../../fees/civil/instanceSequence';
+import { ENDINGS, type Ending } from '../../fees/invoice/costReport';
+import type { Side } from '../../fees/invoice/invoice';
+import { findFieldValue } from '../fieldText';
+import type { CivilForm, InstanceForm } from './civilForm';
+
+// Which answers of the form apply. The wizard hides the others and parsing drops them; the form
+// keeps them, so that they return with the answer that they depend on.
+
+export function isOutOfCourtActive(form: CivilForm): boolean {
+  return form.outOfCourt.isActive && form.own.hasLawyer !== false;
+}
+
+export function isSettledOutOfCourt(form: CivilForm): boolean {
+  return isOutOfCourtActive(form) && form.outOfCourt.isSettled;
+}
+
+export function isPaymentOrderActive(form: CivilForm): boolean {
+  return form.paymentOrder.isActive && !isSettledOutOfCourt(form);
+}
+
+function isPartialSettlement(form: CivilForm, instance: InstanceForm): boolean {
+  const valueCents =
+    findFieldValue('amount', instance.disputeValue) ?? findFieldValue('amount', form.disputeValue);
+  const settledValueCents = findFieldValue('amount', instance.settledValue);
+  return (
+    instance.ending === 'settlement' &&
+    valueCents !== null &&
+    settledValueCents !== null &&
+    settledValueCents < valueCents
+  );
+}
+
+/** The instances that can follow `instances`. */
+export function getFollowingOptions(form: CivilForm, instances: InstanceForm[]): InstanceOption[] {
+  return getNextInstanceOptions(
+    instances.map(instance => ({
+      level: instance.level,
+      isRemitted: instance.isRemitted,
+      ending: instance.ending,
+      isPartialSettlement: isPartialSettlement(form, instance),
+    })),
+  );
+}
+
+/** The leading instances that can occur; none follows a settlement, for example. */
+export function getActiveInstances(form: CivilForm): InstanceForm[] {
+  if (isSettledOutOfCourt(form)) {
+    return [];
+  }
+  const impossibleIndex = form.instances.findIndex(
+    (instance, index) =>
+      index > 0 &&
+      !getFollowingOptions(form, form.instances.slice(0, index)).some(
+        option => option.level === instance.level && option.isRemitted === instance.isRemitted,
+      ),
+  );
+  return impossibleIndex < 0 ? form.instances : form.instances.slice(0, impossibleIndex);
+}
+
+export function hasCourtStage(form: CivilForm): boolean {
+  return isPaymentOrderActive(form) || getActiveInstances(form).length > 0;
+}
+
+/** An opponent who defaults in the only instance usually has no lawyer; an appeal needs one (§ 78 ZPO). */
+export function isOpponentDefaulting(form: CivilForm): boolean {
+  const [instance, ...laterInstances] = getActiveInstances(form);
+  return (
+    instance?.ending === 'default' &&
+    instance.defaultingParty === 'opponent' &&
+    laterInstances.length === 0
+  );
+}
+
+export function hasLawyer(form: CivilForm, side: Side): boolean {
+  return form[side].hasLawyer ?? (side === 'own' || !isOpponentDefaulting(form));
+}
+
+export function getEndingOptions(instance: InstanceForm): Ending[] {
+  return ENDINGS.filter(ending => ending !== 'rejectionOrder' || instance.level === 'appeal');
+}
+
+export type InstanceQuestion =
+  | 'appellant'
+  | 'defaultingParty'
+  | 'terminationBeforeGrounds'
+  | 'hearingCount'
+  | 'contestedHearing'
+  | 'settlementConference'
+  | 'extensiveEvidence'
+  | 'contestedCostDecision'
+  | 'creditExpiry'
+  | 'substitute'
+  | 'travel'
+  | 'settlementValues';
+
+export function getApplicableQuestions(
+  form: CivilForm,
+  instance: InstanceForm,
+): Record<InstanceQuestion, boolean> {
+  const { level, ending, isRemitted } = instance;
+  const isFirst = level === 'first';
+  const isAbandoned = ending === 'withdrawal' || ending === 'disposal';
+  const canEndBeforeGrounds = isAbandoned && !isFirst && !isRemitted;
+  const canHaveHearing =
+    ending !== 'rejectionOrder' && !(canEndBeforeGrounds && instance.isTerminatedBeforeGrounds);
+  const hearingCount = canHaveHearing ? findFieldValue('count', instance.hearingCount) ?? 1 : 0;
+  const lacksHearingFee = hearingCount === 0 && (isAbandoned || ending === 'rejectionOrder');
+  const doesOwnLawyerAttend = hearingCount > 0 && form.own.hasLawyer !== false;
+  return {
+    appellant: !isFirst,
+    defaultingParty: ending === 'default',
+    terminationBeforeGrounds: canEndBeforeGrounds,
+    hearingCount: canHaveHearing,
+    contestedHearing:
+      form.courtBranch === 'labour' &&
+      isFirst &&
+      hearingCount > 0 &&
+      (isAbandoned || ending === 'acknowledgment'),
+    settlementConference: lacksHearingFee || (ending === 'default' && hearingCount < 2),
+    extensiveEvidence: hearingCount >= EXTENSIVE_EVIDENCE_HEARING_COUNT,
+    contestedCostDecision:
+      !isRemitted &&
+      (ending === 'disposal' || ending === 'settlement' || (ending === 'withdrawal' && isFirst)),
+    creditExpiry: isRemitted,
+    substitute: doesOwnLawyerAttend && level !== 'revision',
+    travel: doesOwnLawyerAttend,
+    settlementValues: ending === 'settlement',
+  };
+}
+
+/** The switch for VV 1010 is preset on above three hearings, and off at exactly three. */
+export function hasExtensiveEvidence(instance: InstanceForm): boolean {
+  const hearingCount = findFieldValue('count', instance.hearingCount) ?? 0;
+  return instance.hasExtensiveEvidence ?? hearingCount > EXTENSIVE_EVIDENCE_HEARING_COUNT;
+}

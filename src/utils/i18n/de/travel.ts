@@ -1,0 +1,18 @@
+export const travel = {
+  title: 'Reisekosten',
+  none: 'Keine',
+  mode: 'Verkehrsmittel',
+  car: 'Eigener Pkw',
+  other: 'Bahn, Flug, Taxi',
+  distance: 'Hin und zurück',
+  fare: 'Fahrtkosten, netto',
+  absence: 'Abwesenheit',
+  hoursUnit: 'Std.',
+  overnight: 'Übernachtung, netto',
+  incidental: 'Nebenkosten, netto',
+  perTrip: 'Alle Angaben gelten je Reise.',
+  tripCount: 'Reisen',
+  subtotal: 'Reisekosten netto',
+  absenceMissing: 'Nötig für VV 7005',
+  incomplete: 'Unvollständig',
+};

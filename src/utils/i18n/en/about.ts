@@ -1,0 +1,3 @@
+import type { about as german } from '../de/about';
+
+export const about: typeof german = {};

@@ -1,0 +1,3 @@
+import type { civil as german } from '../de/civil';
+
+export const civil: typeof german = {};

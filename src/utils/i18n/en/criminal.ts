@@ -1,0 +1,3 @@
+import type { criminal as german } from '../de/criminal';
+
+export const criminal: typeof german = {};

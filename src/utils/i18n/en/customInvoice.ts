@@ -1,0 +1,3 @@
+import type { customInvoice as german } from '../de/customInvoice';
+
+export const customInvoice: typeof german = {};

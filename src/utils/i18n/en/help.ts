@@ -1,0 +1,3 @@
+import type { help as german } from '../de/help';
+
+export const help: typeof german = {};

@@ -1,0 +1,3 @@
+import type { paywall as german } from '../de/paywall';
+
+export const paywall: typeof german = {};

@@ -1,0 +1,3 @@
+import type { saved as german } from '../de/saved';
+
+export const saved: typeof german = {};

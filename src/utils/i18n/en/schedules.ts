@@ -1,0 +1,3 @@
+import type { schedules as german } from '../de/schedules';
+
+export const schedules: typeof german = {};
