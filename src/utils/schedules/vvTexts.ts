@@ -5,8 +5,17 @@ import part4 from '../../../assets/schedules/vv/part4.json';
 import part5 from '../../../assets/schedules/vv/part5.json';
 import part6 from '../../../assets/schedules/vv/part6.json';
 import part7 from '../../../assets/schedules/vv/part7.json';
+import type { ScheduleText } from './scheduleText';
 
-const VV_TEXTS = [...part1, ...part2, ...part3, ...part4, ...part5, ...part6, ...part7];
+export const VV_TEXTS: ScheduleText[] = [
+  ...part1,
+  ...part2,
+  ...part3,
+  ...part4,
+  ...part5,
+  ...part6,
+  ...part7,
+];
 
 export function findVvTitle(code: string): string | undefined {
   return VV_TEXTS.find(text => text.code === code)?.title;

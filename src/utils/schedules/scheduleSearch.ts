@@ -1,0 +1,54 @@
+import type { LawVersion } from '../law/lawVersions';
+import type { Schedule } from '../law/scheduleAmount';
+import { foldText } from '../search/searchTerms';
+import { createTextSearch, type TextSearch } from '../search/textSearch';
+import { getScheduleTexts, listScheduleEntries, type ScheduleEntry } from './scheduleEntries';
+import type { ScheduleText } from './scheduleText';
+
+/** The words around a number in a citation such as "Nr. 3100 VV RVG", also without spaces. */
+const CITATION_WORD_PATTERN = /(^|[^a-z])(?:vv|kv|rvg|gkg|nrn?|nummer|no)(?![a-z])/g;
+
+const SCHEDULE_NAME_PATTERNS: [Schedule, RegExp][] = [
+  ['VV', /(^|[^a-z])(vv|rvg)(?![a-z])/],
+  ['KV', /(^|[^a-z])(kv|gkg)(?![a-z])/],
+];
+
+/** The schedule that a query such as "KV 1210" names, if any. */
+export function findNamedSchedule(query: string): Schedule | undefined {
+  const foldedQuery = foldText(query);
+  return SCHEDULE_NAME_PATTERNS.find(([, pattern]) => pattern.test(foldedQuery))?.[0];
+}
+
+/** "3100" for "Nr. 3100 VV": the words that entries must match. */
+export function removeCitationWords(query: string): string {
+  return foldText(query).replace(CITATION_WORD_PATTERN, '$1 ').trim();
+}
+
+const searchCache: Partial<Record<Schedule, TextSearch<ScheduleText>>> = {};
+
+/** The index is built by the first call, which a screen makes with an empty query as it opens. */
+function getTextSearch(schedule: Schedule): TextSearch<ScheduleText> {
+  searchCache[schedule] ??= createTextSearch(getScheduleTexts(schedule), [
+    { getText: text => text.code, weight: 100 },
+    { getText: text => text.title, weight: 6 },
+    { getText: text => text.keywords?.join(' ') ?? '', weight: 4 },
+    { getText: text => text.summary, weight: 1 },
+  ]);
+  return searchCache[schedule];
+}
+
+/**
+ * The entries of `lawVersion` that match, best first; all of them in order for an empty query.
+ * A query that names the other schedule matches nothing: KV 3100 is not VV 3100.
+ */
+export function searchSchedule(
+  schedule: Schedule,
+  lawVersion: LawVersion,
+  query: string,
+): ScheduleEntry[] {
+  if ((findNamedSchedule(query) ?? schedule) !== schedule) {
+    return [];
+  }
+  const codes = getTextSearch(schedule)(removeCitationWords(query)).map(text => text.code);
+  return listScheduleEntries(schedule, codes, lawVersion);
+}
