@@ -6,11 +6,11 @@ import { CONTROL_HIT_SLOP, RADII, SIZES, SPACING } from '../context/theme/tokens
 import { stepFieldText, type StepRange } from '../utils/forms/fieldText';
 import { type FieldError, getVisibleError } from '../utils/forms/formResult';
 import type { HelpId } from '../utils/help/helpIds';
-import { FieldMessage } from './FieldMessage';
 import { HelpButton } from './HelpButton';
 import { Icon } from './Icon';
 import { NumberInput } from './NumberInput';
 import { RowLabel } from './RowLabel';
+import { RowMessage } from './RowMessage';
 import { Touchable } from './Touchable';
 import { useFieldFocus } from './useFieldFocus';
 
@@ -85,9 +85,7 @@ export function StepperRow({
           {props.helpId && <HelpButton helpId={props.helpId} subject={label} />}
         </View>
       </View>
-      <View style={(error !== undefined || props.hint !== undefined) && styles.message}>
-        <FieldMessage error={error} hint={props.hint} />
-      </View>
+      <RowMessage error={error} hint={props.hint} />
     </View>
   );
 }
@@ -113,5 +111,4 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.chip,
   },
   input: { textAlign: 'center' },
-  message: { marginTop: -SPACING.small, paddingBottom: SPACING.medium },
 }));

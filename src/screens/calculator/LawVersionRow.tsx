@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { FieldMessage } from '../../components/FieldMessage';
+import { View } from 'react-native';
 import { LinkRow } from '../../components/LinkRow';
-import { SPACING } from '../../context/theme/tokens';
+import { RowMessage } from '../../components/RowMessage';
 import type { FieldError } from '../../utils/forms/formResult';
 import type { LawVersion } from '../../utils/law/lawVersions';
 import { getLawVersionLabel } from '../../utils/sharing/reportLabels';
@@ -36,11 +35,7 @@ export function LawVersionRow({
         value={lawVersion ? getLawVersionLabel(lawVersion, t) : defaultLabel}
         onPress={() => setIsOpen(true)}
       />
-      {error && (
-        <View style={styles.message}>
-          <FieldMessage error={error} />
-        </View>
-      )}
+      <RowMessage error={error} />
       {isOpen && (
         <LawVersionSheet
           title={label}
@@ -53,7 +48,3 @@ export function LawVersionRow({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { marginTop: -SPACING.medium, paddingBottom: SPACING.medium },
-});

@@ -62,3 +62,8 @@ export function getFormProblem(errors: FieldErrors): 'invalid' | 'missing' | nul
   }
   return codes.every(code => code === 'required' || code === 'incomplete') ? 'missing' : 'invalid';
 }
+
+/** How many answers are neither off, empty nor unset. */
+export function countSetAnswers(answers: unknown[]): number {
+  return answers.filter(Boolean).length;
+}

@@ -20,6 +20,11 @@ export function isPaymentOrderActive(form: CivilForm): boolean {
   return form.paymentOrder.isActive && !isSettledOutOfCourt(form);
 }
 
+/** The lawsuit is optional only if a stage precedes it. */
+export function hasEarlierStage(form: CivilForm): boolean {
+  return isOutOfCourtActive(form) || isPaymentOrderActive(form);
+}
+
 function isPartialSettlement(form: CivilForm, instance: InstanceForm): boolean {
   const valueCents =
     findFieldValue('amount', instance.disputeValue) ?? findFieldValue('amount', form.disputeValue);
@@ -46,7 +51,7 @@ export function getFollowingOptions(form: CivilForm, instances: InstanceForm[]):
 
 /** The leading instances that can occur; none follows a settlement, for example. */
 export function getActiveInstances(form: CivilForm): InstanceForm[] {
-  if (isSettledOutOfCourt(form)) {
+  if (isSettledOutOfCourt(form) || (hasEarlierStage(form) && !form.hasLawsuit)) {
     return [];
   }
   const impossibleIndex = form.instances.findIndex(
@@ -61,6 +66,11 @@ export function getActiveInstances(form: CivilForm): InstanceForm[] {
 
 export function hasCourtStage(form: CivilForm): boolean {
   return isPaymentOrderActive(form) || getActiveInstances(form).length > 0;
+}
+
+/** A labour court awards no out-of-court costs (§ 12a ArbGG). */
+export function canAwardBusinessFee(form: CivilForm): boolean {
+  return hasCourtStage(form) && form.courtBranch !== 'labour';
 }
 
 /** An opponent who defaults in the only instance usually has no lawyer; an appeal needs one (§ 78 ZPO). */

@@ -74,6 +74,8 @@ export const civilFormSchema = v.object({
   opponent: partyFormSchema,
   outOfCourt: outOfCourtFormSchema,
   paymentOrder: paymentOrderFormSchema,
+  /** False if the case ends with its out-of-court stage or its payment order. */
+  hasLawsuit: v.boolean(),
   instances: v.array(instanceFormSchema),
 });
 
@@ -135,6 +137,7 @@ export const INITIAL_CIVIL_FORM: CivilForm = {
     awardedValue: '',
   },
   paymentOrder: { ...INITIAL_COURT_STAGE_FORM, isActive: false, hasEnforcementOrder: false },
+  hasLawsuit: true,
   instances: [createInitialInstanceForm({ level: 'first', isRemitted: false })],
 };
 

@@ -89,6 +89,7 @@ function createInstanceForm(instance: InstanceInput, defaults: CaseDefaults): In
 export function createCivilForm(input: CivilInput, lawVersion: LawVersion): CivilForm {
   const { outOfCourt, paymentOrder, disputeValueCents } = input;
   const defaults = { disputeValueCents, lawVersion };
+  const hasLawsuit = input.instances.length > 0;
   const form: CivilForm = {
     disputeValue: createAmountText(disputeValueCents),
     clientRole: input.clientRole,
@@ -105,7 +106,10 @@ export function createCivilForm(input: CivilInput, lawVersion: LawVersion): Civi
           hasEnforcementOrder: paymentOrder.hasEnforcementOrder,
         }
       : INITIAL_CIVIL_FORM.paymentOrder,
-    instances: input.instances.map(instance => createInstanceForm(instance, defaults)),
+    hasLawsuit,
+    instances: hasLawsuit
+      ? input.instances.map(instance => createInstanceForm(instance, defaults))
+      : INITIAL_CIVIL_FORM.instances,
   };
   // A defaulting opponent is preset to no lawyer, so only having one is an explicit answer.
   if (isOpponentDefaulting(form)) {

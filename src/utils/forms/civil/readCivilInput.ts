@@ -2,9 +2,9 @@ import type { Side } from '../../fees/invoice/invoice';
 import type { FieldReader } from '../fieldReader';
 import { readTravel } from '../travelForm';
 import {
+  canAwardBusinessFee,
   getActiveInstances,
   getApplicableQuestions,
-  hasCourtStage,
   hasExtensiveEvidence,
   hasLawyer,
   isOutOfCourtActive,
@@ -32,7 +32,7 @@ function readOutOfCourt(reader: FieldReader, form: CivilForm): object {
     isSettled: outOfCourt.isSettled,
     disputeValueCents: reader.read('amount', 'disputeValueCents', outOfCourt.disputeValue),
     lawVersion: outOfCourt.lawVersion ?? undefined,
-    awardedValueCents: hasCourtStage(form)
+    awardedValueCents: canAwardBusinessFee(form)
       ? reader.read('amount', 'awardedValueCents', outOfCourt.awardedValue)
       : 0,
   };

@@ -1,3 +1,125 @@
 import type { civil as german } from '../de/civil';
 
-export const civil: typeof german = {};
+export const civil: typeof german = {
+  title: 'Civil case',
+  step: {
+    parties: 'Parties',
+    outOfCourt: 'Pre-action',
+    instances: 'Instances',
+    settlement: 'Settlement',
+  },
+  nextStep: 'Next: {{step}}',
+  needsCheck: 'Please check',
+  role: {
+    label: 'Your client is the',
+    plaintiff: 'Plaintiff',
+    defendant: 'Defendant',
+  },
+  branch: {
+    label: 'Procedure',
+    civil: 'Civil court',
+    labour: 'Labour court',
+    online: 'Online procedure',
+  },
+  branchDescription: {
+    civil: 'Local or regional court',
+    labour: 'No recovery of lawyers’ fees at first instance',
+    online: 'Before the local court, since 23.12.2025',
+  },
+  side: {
+    own: 'Client',
+    opponent: 'Opponent',
+  },
+  clientCount: {
+    own: 'Clients',
+    opponent: 'Opponents',
+  },
+  inputTax: {
+    own: 'Input tax deduction',
+    opponent: 'Opponent deducts input tax',
+  },
+  legalAid: {
+    own: 'Legal aid',
+    opponent: 'Opponent has legal aid',
+  },
+  opponentLawyer: 'Opponent has a lawyer',
+  opponentLawyerPreset: 'Preset to “no lawyer” because of the default',
+  settlementCheckDescription: 'Judgment or settlement: which pays?',
+  outOfCourt: {
+    label: 'Out-of-court work',
+    description: 'Business fee, VV 2300',
+    rate: 'Fee rate',
+    settled: 'Settled out of court',
+    settledDescription: 'Settlement fee, no lawsuit',
+    credited: 'Credit',
+    creditedDescription: 'Half the fee, at most 0,75',
+    value: 'Out-of-court value',
+    awardedValue: 'Awarded on a value of',
+    awardedValueHint: 'Only if the judgment awards the business fee as damages',
+  },
+  paymentOrder: {
+    description: 'Before, or instead of, a lawsuit',
+    enforcementOrder: 'Enforcement order',
+    value: 'Value of the payment order',
+  },
+  hasLawsuit: 'A lawsuit follows',
+  noLawsuit: {
+    title: 'No lawsuit',
+    message: 'The case ends before an action is filed. Only the earlier costs are calculated.',
+    add: 'Add a lawsuit',
+  },
+  sameAsCaseValue: 'Same as case value',
+  lawVersion: {
+    own: 'Law: own lawyer',
+    opponent: 'Law: opposing lawyer',
+    court: 'Law: court',
+  },
+  instance: {
+    ending: 'Ended by',
+    appellant: 'Appeal lodged by the',
+    defaultingParty: 'In default is the',
+    appellantSide: {
+      own: 'Client',
+      opponent: 'Opponent',
+    },
+    beforeGrounds: 'Before the grounds',
+    hearingCount: 'Hearings',
+    proHearingCount: 'More than three with PRO',
+    contestedHearing: 'Contested hearing',
+    contestedHearingDescription: 'Not only conciliation',
+    conference: 'Talks with the opponent',
+    conferenceDescription: 'Aimed at ending the case',
+    extensiveEvidence: 'Additional fee',
+    extensiveEvidenceDescription:
+      'Particularly extensive evidence: witnesses or experts at three or more hearings',
+    contestedCosts: 'Contested costs decision',
+    creditExpired: 'More than two calendar years ago',
+    creditExpiredDescription: 'The earlier fee is not credited',
+    value: 'Value in this instance',
+    outlays: 'Experts and witnesses',
+    remove: 'Remove instance',
+    removeTitle: 'Remove instance?',
+    removeMessage: 'Your entries for this instance will be discarded.',
+    inactive:
+      'No further instance follows this ending. Your entries for later instances are kept but not calculated.',
+  },
+  add: {
+    first: 'Add first instance',
+    appeal: 'Add appeal',
+    revision: 'Add revision',
+    directRevision: 'Add direct revision',
+  },
+  remit: {
+    first: 'Remit to first instance',
+    appeal: 'Remit to appeal court',
+    revision: 'Remit to revision court',
+  },
+  settlement: {
+    settledValue: 'Settled value',
+    settledValuePlaceholder: 'Whole value',
+    settledValueHint:
+      'The value of the claims disposed of, not the payment agreed. Any remainder ends by judgment.',
+    extraValue: 'Additional value',
+    extraValueHint: 'Further claims settled that are not pending in any court',
+  },
+};

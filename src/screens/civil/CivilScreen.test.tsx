@@ -1,0 +1,180 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { createCivilDraftItems } from '../../../test/civilDraft';
+import { fill, getField, matchName, openTab, press, renderApp } from '../../../test/renderApp';
+
+const FIRST = { level: 'first', ending: 'judgment' };
+const APPEAL = { level: 'appeal', ending: 'judgment' };
+
+const getTotal = () => screen.getByTestId('total-amount');
+const queryControl = (role: 'button' | 'switch' | 'tab' | 'radio', name: string) =>
+  screen.queryByRole(role, { name: matchName(name) });
+
+async function openStep(
+  step: string,
+  input: object = {},
+  account: 'free' | 'pro' | 'trialExpired' = 'free',
+) {
+  await renderApp({
+    account,
+    storedItems: createCivilDraftItems({
+      disputeValueCents: 1_000_000,
+      instances: [FIRST],
+      ...input,
+    }),
+  });
+  await openTab('Civil');
+  await press(step, 'tab');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the value alone gives the first-instance total', async () => {
+  await renderApp();
+  await openTab('Civil');
+  await fill('Streitwert', '10.000');
+  expect(getTotal()).toHaveTextContent('4.776,00 €');
+});
+
+test('a credited business fee adds its remainder to the total', async () => {
+  await openStep('Vorgerichtlich', { disputeValueCents: 1_250_000 });
+  await press('Außergerichtliche Tätigkeit', 'switch');
+  expect(getTotal()).toHaveTextContent('5.765,42 €');
+});
+
+test('the out-of-court stage can stand alone', async () => {
+  await openStep('Vorgerichtlich', { outOfCourt: {} });
+  await press('Klageverfahren folgt', 'switch');
+  expect(getTotal()).toHaveTextContent('1.032,44 €');
+});
+
+test('a business fee above 1.3 shows the statutory condition', async () => {
+  await openStep('Vorgerichtlich', { outOfCourt: {} });
+  await press('Gebührensatz erhöhen');
+  expect(screen.getByText(/umfangreiche oder schwierige/)).toBeOnTheScreen();
+});
+
+test('a first-instance default presets the opponent to no lawyer, visibly', async () => {
+  await openStep('Instanzen');
+  await press('Versäumnisurteil', 'radio');
+  expect(queryControl('switch', 'Gegner hat einen Anwalt')).not.toBeChecked();
+  expect(getTotal()).toHaveTextContent('2.269,38 €');
+});
+
+test('another ending clears the preset of a default', async () => {
+  await openStep('Instanzen');
+  await press('Versäumnisurteil', 'radio');
+  await press('Urteil', 'radio');
+  expect(getTotal()).toHaveTextContent('4.776,00 €');
+});
+
+test('an appeal clears the preset of a default', async () => {
+  await openStep('Instanzen');
+  await press('Versäumnisurteil', 'radio');
+  await press('Berufung hinzufügen');
+  await press('Parteien', 'tab');
+  expect(queryControl('switch', 'Gegner hat einen Anwalt')).toBeChecked();
+});
+
+test('no instance is offered after a withdrawal', async () => {
+  await openStep('Instanzen');
+  await press('Rücknahme', 'radio');
+  expect(queryControl('button', 'Berufung hinzufügen')).toBeNull();
+});
+
+test('an appeal that can no longer occur returns with the judgment', async () => {
+  await openStep('Instanzen', { instances: [FIRST, APPEAL] });
+  await press('1. Instanz');
+  await press('Rücknahme', 'radio');
+  expect(getTotal()).toHaveTextContent('4.210,00 €');
+  await press('Urteil', 'radio');
+  expect(getTotal()).toHaveTextContent('10.300,52 €');
+});
+
+test('removing an instance with entries asks first', async () => {
+  await openStep('Instanzen', { instances: [FIRST, { ...APPEAL, hearingCount: 2 }] });
+  await press('Instanz entfernen');
+  await press('Entfernen');
+  expect(getTotal()).toHaveTextContent('4.776,00 €');
+});
+
+test('a settlement adds the fourth step', async () => {
+  await openStep('Instanzen');
+  expect(queryControl('tab', 'Vergleich')).toBeNull();
+  await press('Vergleich', 'radio');
+  expect(queryControl('tab', 'Vergleich')).toBeOnTheScreen();
+});
+
+test('the total bar leads to the step with the invalid field', async () => {
+  await openStep('Vergleich', { instances: [{ ...FIRST, ending: 'settlement' }] });
+  await fill('Verglichener Wert', '20.000');
+  await press('Parteien', 'tab');
+  await press('Aufstellung');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /darf den Streitwert der Instanz nicht übersteigen/,
+  );
+});
+
+test.each([
+  ['3', false],
+  ['4', true],
+])('with %s hearings the VV 1010 switch is preset to %s', async (hearingCount, isChecked) => {
+  await openStep('Instanzen', {}, 'pro');
+  await fill('Gerichtstermine', hearingCount);
+  expect(
+    screen.getByRole('switch', { name: 'Zusatzgebühr', checked: isChecked }),
+  ).toBeOnTheScreen();
+});
+
+test('the travel editor shows a live subtotal', async () => {
+  await openStep('Instanzen', {}, 'pro');
+  await press('Reisekosten');
+  await fill('Hin und zurück', '600');
+  await fill('Abwesenheit', '9');
+  expect(screen.getByLabelText('Reisekosten netto, 332,00 €')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Vorsteuerabzug', 'switch', 'Parteien', {}],
+  ['Prozesskostenhilfe', 'switch', 'Parteien', {}],
+  ['Mahnverfahren', 'switch', 'Vorgerichtlich', {}],
+  ['Terminsvertreter', 'switch', 'Instanzen', {}],
+  ['Reisekosten', 'button', 'Instanzen', {}],
+  ['Zusatzgebühr', 'switch', 'Instanzen', { instances: [{ ...FIRST, hearingCount: 3 }] }],
+  [
+    'Gerichtstermine erhöhen',
+    'button',
+    'Instanzen',
+    { instances: [{ ...FIRST, hearingCount: 3 }] },
+  ],
+  ['Zurück an die 1. Instanz', 'button', 'Instanzen', { instances: [FIRST, APPEAL] }],
+  ['Mehrwert', 'button', 'Vergleich', { instances: [{ ...FIRST, ending: 'settlement' }] }],
+] as const)('"%s" opens the Paywall in the free state', async (label, role, step, input) => {
+  await openStep(step, input);
+  await press(label, role);
+  expect(screen.getByText('Kauf wiederherstellen')).toBeOnTheScreen();
+});
+
+test('a draft with PRO options has no total after the trial', async () => {
+  await openStep('Instanzen', { instances: [{ ...FIRST, hasSubstitute: true }] }, 'trialExpired');
+  expect(getTotal()).toHaveTextContent('–');
+  expect(screen.getByText(/Enthalten: Terminsvertreter/)).toBeOnTheScreen();
+});
+
+test('removing the PRO options of a draft restores its total', async () => {
+  await openStep('Instanzen', { instances: [{ ...FIRST, hasSubstitute: true }] }, 'trialExpired');
+  await press('Optionen entfernen');
+  expect(getTotal()).toHaveTextContent('4.776,00 €');
+});
+
+test("Android's back button returns to the previous step", async () => {
+  await openStep('Parteien');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await press('Vorgerichtlich', 'tab');
+  const onBackPress = addListener.mock.lastCall?.[1] as () => boolean;
+  act(() => {
+    onBackPress();
+  });
+  expect(getField('Streitwert')).toBeOnTheScreen();
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField } from '../../components/ChoiceField';
+import { RowGroup } from '../../components/RowGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { getEndingOptions, isOpponentDefaulting } from '../../utils/forms/civil/applicability';
+import type { InstanceProps } from './instanceProps';
+import { OpponentLawyerRow } from './OpponentLawyerRow';
+
+const SIDES = ['own', 'opponent'] as const;
+
+/** How an instance ends, and the questions that this ending raises. */
+export function EndingRows({
+  calculator,
+  instance,
+  applies,
+  onChange,
+}: InstanceProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ChoiceField
+        label={t('civil.instance.ending')}
+        helpId="instanceEnding"
+        options={getEndingOptions(instance).map(ending => ({
+          value: ending,
+          label: t(`report.ending.${ending}`),
+        }))}
+        selectedValue={instance.ending}
+        onSelect={ending => onChange({ ending })}
+      />
+      {applies.appellant && (
+        <ChoiceField
+          label={t('civil.instance.appellant')}
+          helpId="appeal"
+          options={SIDES.map(side => ({
+            value: side,
+            label: t(`civil.instance.appellantSide.${side}`),
+          }))}
+          selectedValue={instance.appellant}
+          onSelect={appellant => onChange({ appellant })}
+        />
+      )}
+      {applies.defaultingParty && (
+        <ChoiceField
+          label={t('civil.instance.defaultingParty')}
+          helpId="defaultJudgment"
+          options={SIDES.map(side => ({ value: side, label: t(`civil.side.${side}`) }))}
+          selectedValue={instance.defaultingParty}
+          onSelect={defaultingParty => onChange({ defaultingParty })}
+        />
+      )}
+      {isOpponentDefaulting(calculator.form) && <OpponentLawyerRow calculator={calculator} />}
+      {applies.terminationBeforeGrounds && (
+        <SwitchRow
+          label={t('civil.instance.beforeGrounds')}
+          helpId="earlyTermination"
+          isOn={instance.isTerminatedBeforeGrounds}
+          onChange={isTerminatedBeforeGrounds => onChange({ isTerminatedBeforeGrounds })}
+        />
+      )}
+    </RowGroup>
+  );
+}
