@@ -17,7 +17,16 @@ const PURCHASE_TOKEN = 'fake-purchase-token';
  * `refuse` and `pending` to a purchase. A request under `timeout` stays unanswered until the
  * behavior changes.
  */
-export type FakeBehavior = 'succeed' | 'cancel' | 'pending' | 'timeout' | 'fail' | 'refuse';
+export const FAKE_BEHAVIORS = [
+  'succeed',
+  'cancel',
+  'pending',
+  'timeout',
+  'fail',
+  'refuse',
+] as const;
+
+export type FakeBehavior = (typeof FAKE_BEHAVIORS)[number];
 
 /** The store account, serializable as JSON. */
 export type FakeAccountState = {
