@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { ProFeature } from '../../utils/billing/proFeatures';
-import { useProGate } from './useProGate';
+import { useProGate } from '../paywall/useProGate';
 
 type Props = ComponentProps<typeof SwitchRow> & { feature: ProFeature };
 
