@@ -12,6 +12,7 @@ import {
 import { createDraftStore, type DraftState } from './draftStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createMessageStore, type MessageState } from './messageStore';
+import { createSavedCalculationStore, type SavedCalculationState } from './savedCalculationStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 import { createStorageProblemStore, type StorageProblemState } from './storageProblemStore';
 
@@ -20,6 +21,7 @@ export type AppStores = {
   settings: StoreApi<SettingsState>;
   drafts: StoreApi<DraftState>;
   entitlement: EntitlementStore;
+  savedCalculations: StoreApi<SavedCalculationState>;
   messages: StoreApi<MessageState>;
   storageProblems: StoreApi<StorageProblemState>;
   /** Writes the current state over a record that has a problem. Only at the user's request. */
@@ -68,6 +70,7 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
     settings,
     drafts,
     entitlement,
+    savedCalculations: createSavedCalculationStore(services),
     messages: createMessageStore(),
     storageProblems,
     overwriteRecord,

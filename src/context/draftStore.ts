@@ -20,6 +20,8 @@ export type DraftState = {
     origin: Origin,
   ): void;
   markSaved(kind: CalculationKind, origin: Origin): void;
+  /** Passes a new title on to the draft, if the draft has that origin. */
+  renameOrigin(kind: CalculationKind, origin: NonNullable<Origin>): void;
 };
 
 export function createDraftStore(
@@ -55,6 +57,11 @@ export function createDraftStore(
           hasUnsavedChanges: false,
         }),
       markSaved: (kind, origin) => updateDraft(kind, { origin, hasUnsavedChanges: false }),
+      renameOrigin(kind, origin) {
+        if (get().drafts[kind].origin?.id === origin.id) {
+          updateDraft(kind, { origin });
+        }
+      },
     };
   });
 }

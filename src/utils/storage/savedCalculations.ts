@@ -13,9 +13,9 @@ const savedCalculationSchema = v.object({
   id: v.string(),
   title: v.string(),
   createdAt: timestampSchema,
-  /** When `calculation` was last written. Renaming does not change it. */
+  /** When the record was last saved or updated. Renaming does not change it. */
   updatedAt: timestampSchema,
-  /** The result of `calculateTotalCents` at `updatedAt`. */
+  /** The result of `calculateTotalCents` in the release that saved the calculation. */
   totalCents: v.pipe(v.number(), v.safeInteger()),
   calculation: calculationSchema,
 });
