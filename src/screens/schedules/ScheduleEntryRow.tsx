@@ -5,8 +5,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SIZES, SPACING } from '../../context/theme/tokens';
 import { describeScheduleAmount } from '../../utils/schedules/describeScheduleAmount';
+import { findMatchContext } from '../../utils/schedules/matchContext';
 import type { ScheduleEntry } from '../../utils/schedules/scheduleEntries';
 import { removeCitationWords } from '../../utils/schedules/scheduleSearch';
+import { formatReference } from '../../utils/sharing/lineDescription';
 import { HighlightedText } from './HighlightedText';
 
 type Props = { entry: ScheduleEntry; query: string; onPress: () => void };
@@ -14,9 +16,10 @@ type Props = { entry: ScheduleEntry; query: string; onPress: () => void };
 /** One entry of a list, read as one item. It has no horizontal padding, like a row of a Card. */
 export function ScheduleEntryRow({ entry, query, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const reference = `${entry.schedule} ${entry.code}`;
+  const reference = formatReference(entry.schedule, entry.code);
   const amountText = describeScheduleAmount(entry, t);
   const words = removeCitationWords(query);
+  const matchContext = findMatchContext(entry, words);
   return (
     <Touchable
       aria-label={`${reference}, ${entry.title}, ${amountText}`}
@@ -30,6 +33,9 @@ export function ScheduleEntryRow({ entry, query, onPress }: Props): ReactElement
         </Text>
       </View>
       <HighlightedText text={entry.title} query={words} />
+      {matchContext !== null && (
+        <HighlightedText text={matchContext} query={words} variant="caption" color="textMuted" />
+      )}
     </Touchable>
   );
 }

@@ -12,9 +12,15 @@ export type ScheduleEntry = ScheduleText & {
   amount: ScheduleAmount;
 };
 
+export const SCHEDULES: Schedule[] = ['VV', 'KV'];
+
 /** The texts of all law versions, in the order of the statute. */
 export function getScheduleTexts(schedule: Schedule): ScheduleText[] {
   return schedule === 'VV' ? VV_TEXTS : KV_TEXTS;
+}
+
+export function findScheduleText(schedule: Schedule, code: string): ScheduleText | undefined {
+  return getScheduleTexts(schedule).find(text => text.code === code);
 }
 
 const entryCache = new Map<string, Map<string, ScheduleEntry>>();

@@ -1,12 +1,17 @@
-import type { LawVersion } from '../law/lawVersions';
+import { LAW_VERSIONS, type LawVersion } from '../law/lawVersions';
 import type { Schedule } from '../law/scheduleAmount';
 import { foldText } from '../search/searchTerms';
 import { createTextSearch, type TextSearch } from '../search/textSearch';
-import { getScheduleTexts, listScheduleEntries, type ScheduleEntry } from './scheduleEntries';
+import {
+  getScheduleTexts,
+  listScheduleEntries,
+  SCHEDULES,
+  type ScheduleEntry,
+} from './scheduleEntries';
 import type { ScheduleText } from './scheduleText';
 
 /** The words around a number in a citation such as "Nr. 3100 VV RVG", also without spaces. */
-const CITATION_WORD_PATTERN = /(^|[^a-z])(?:vv|kv|rvg|gkg|nrn?|nummer|no)(?![a-z])/g;
+const CITATION_WORD_PATTERN = /(^|[^a-z])(?:vv|kv|rvg|gkg|nrn?|nummer|no(?= ?\d))(?![a-z])/g;
 
 const SCHEDULE_NAME_PATTERNS: [Schedule, RegExp][] = [
   ['VV', /(^|[^a-z])(vv|rvg)(?![a-z])/],
@@ -26,7 +31,6 @@ export function removeCitationWords(query: string): string {
 
 const searchCache: Partial<Record<Schedule, TextSearch<ScheduleText>>> = {};
 
-/** The index is built by the first call, which a screen makes with an empty query as it opens. */
 function getTextSearch(schedule: Schedule): TextSearch<ScheduleText> {
   searchCache[schedule] ??= createTextSearch(getScheduleTexts(schedule), [
     { getText: text => text.code, weight: 100 },
@@ -37,18 +41,44 @@ function getTextSearch(schedule: Schedule): TextSearch<ScheduleText> {
   return searchCache[schedule];
 }
 
-/**
- * The entries of `lawVersion` that match, best first; all of them in order for an empty query.
- * A query that names the other schedule matches nothing: KV 3100 is not VV 3100.
- */
+/** A query that names the other schedule matches nothing: KV 3100 is not VV 3100. */
+function searchCodes(schedule: Schedule, query: string): string[] {
+  if ((findNamedSchedule(query) ?? schedule) !== schedule) {
+    return [];
+  }
+  return getTextSearch(schedule)(removeCitationWords(query)).map(text => text.code);
+}
+
+/** The entries of `lawVersion` that match, best first; all of them in order for an empty query. */
 export function searchSchedule(
   schedule: Schedule,
   lawVersion: LawVersion,
   query: string,
 ): ScheduleEntry[] {
-  if ((findNamedSchedule(query) ?? schedule) !== schedule) {
-    return [];
+  return listScheduleEntries(schedule, searchCodes(schedule, query), lawVersion);
+}
+
+/** Builds every index ahead of the first keystroke; otherwise the first search that needs one does. */
+export function prepareScheduleSearch(): void {
+  for (const schedule of SCHEDULES) {
+    LAW_VERSIONS.forEach(lawVersion => searchSchedule(schedule, lawVersion, ''));
   }
-  const codes = getTextSearch(schedule)(removeCitationWords(query)).map(text => text.code);
-  return listScheduleEntries(schedule, codes, lawVersion);
+}
+
+export type SearchAlternative = { schedule: Schedule; lawVersion: LawVersion; hitCount: number };
+
+/** For each schedule, `lawVersion` if `query` has hits there, or else the latest version with hits. */
+export function findSearchAlternatives(lawVersion: LawVersion, query: string): SearchAlternative[] {
+  const otherVersions = LAW_VERSIONS.filter(version => version !== lawVersion).reverse();
+  return SCHEDULES.flatMap(schedule => {
+    const codes = searchCodes(schedule, query);
+    const alternative = [lawVersion, ...otherVersions]
+      .map(version => ({
+        schedule,
+        lawVersion: version,
+        hitCount: listScheduleEntries(schedule, codes, version).length,
+      }))
+      .find(({ hitCount }) => hitCount > 0);
+    return alternative ? [alternative] : [];
+  });
 }

@@ -1,3 +1,5 @@
+import { HELP_IDS_BY_TOPIC, type HelpId } from '../help/helpIds';
+
 /** What a schedule entry says, in German. One text serves every law version. */
 export type ScheduleText = {
   code: string;
@@ -15,3 +17,10 @@ export type ScheduleText = {
   relatedCodes?: string[];
   helpId?: string;
 };
+
+/** Narrows `helpId`, which TypeScript widens to string in JSON. */
+export function findHelpId(text: ScheduleText): HelpId | undefined {
+  return Object.values(HELP_IDS_BY_TOPIC)
+    .flat()
+    .find(helpId => helpId === text.helpId);
+}
