@@ -4,6 +4,7 @@ import { calculationEntries } from '../calculationEntries';
 import { checkFields } from '../fieldIssues';
 import {
   amountCentsSchema,
+  hasAtMostDecimals,
   hearingCountSchema,
   lawVersionSchema,
   MAXIMUM_REPETITION_COUNT,
@@ -12,6 +13,17 @@ import { travelInputSchema } from '../invoice/travelInput';
 import { findCriminalIssues } from './criminalIssues';
 import { CRIMINAL_COURTS, PROCEDURE_TYPES, STAGE_LEVELS } from './feeCodes';
 import { fileInspectionSchema } from './fileInspection';
+import { RANGE_FEE_TYPES } from './rangeFees';
+
+/** Every range ends below twice its midpoint. */
+export const MAXIMUM_MIDPOINT_PERCENT = 200;
+
+const midpointPercentSchema = v.pipe(
+  v.number(),
+  v.minValue(0, 'negative'),
+  v.maxValue(MAXIMUM_MIDPOINT_PERCENT, 'midpointPercentAboveMaximum'),
+  v.check(percent => hasAtMostDecimals(percent, 2), 'tooManyDecimals'),
+);
 
 const hearingCountOrZeroSchema = v.optional(hearingCountSchema, 0);
 const flagSchema = v.optional(v.boolean(), false);
@@ -20,7 +32,9 @@ const stageSchema = v.strictObject({
   level: v.picklist(STAGE_LEVELS),
   lawVersion: v.optional(lawVersionSchema),
   hearingDayCount: hearingCountOrZeroSchema,
-  /** A day with null, or past the end of the list, has the amount of its code. */
+  /** Amounts for this stage alone, by kind of fee. They take precedence over `feeOverridesCents`. */
+  chosenFeesCents: v.optional(v.record(v.picklist(RANGE_FEE_TYPES), amountCentsSchema)),
+  /** A day with null, or past the end of the list, has the amount of its fee. */
   hearingDayFeesCents: v.optional(
     v.pipe(
       v.array(v.nullable(amountCentsSchema)),
@@ -49,6 +63,8 @@ const unresolvedCalculationSchema = v.strictObject({
     stages: v.pipe(v.array(stageSchema), v.minLength(1, 'defenceStageRequired')),
     confiscationValueCents: v.optional(amountCentsSchema, 0),
     fileInspection: v.optional(fileInspectionSchema),
+    /** Applies to every range fee that has no chosen amount. */
+    midpointPercent: v.optional(midpointPercentSchema),
     feeOverridesCents: v.optional(
       v.record(v.pipe(v.string(), v.regex(/^[45]\d{3}$/, 'notDefenceFeeCode')), amountCentsSchema),
     ),

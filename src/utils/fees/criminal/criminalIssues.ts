@@ -12,19 +12,28 @@ function createStageIssue(
   return { path: ['input', 'stages', stageIndex, field], message };
 }
 
+/** True for the stages whose codes follow from the fine in a regulatory matter. */
+export function dependsOnFine({ level }: Pick<StageInput, 'level'>): boolean {
+  return level === 'preliminary' || level === 'first';
+}
+
+/** True for the stages in which a code follows from the court in a criminal matter. */
+export function dependsOnCourt({
+  level,
+  hasDisposalFee,
+}: Pick<StageInput, 'level' | 'hasDisposalFee'>): boolean {
+  return level === 'first' || (level === 'preliminary' && hasDisposalFee);
+}
+
 /** The court or the fine is required only where a fee depends on it. */
 function findMissingAnswerIssues(input: CriminalInput): FieldIssue[] {
   const { procedureType, court, fineCents, stages } = input;
   if (procedureType === 'regulatory') {
-    const needsFine = stages.some(({ level }) => level === 'preliminary' || level === 'first');
-    return needsFine && fineCents === undefined
+    return stages.some(dependsOnFine) && fineCents === undefined
       ? [{ path: ['input', 'fineCents'], message: 'fineRequired' }]
       : [];
   }
-  const needsCourt = stages.some(
-    ({ level, hasDisposalFee }) => level === 'first' || (level === 'preliminary' && hasDisposalFee),
-  );
-  return needsCourt && court === undefined
+  return stages.some(dependsOnCourt) && court === undefined
     ? [{ path: ['input', 'court'], message: 'criminalCourtRequired' }]
     : [];
 }
@@ -80,7 +89,15 @@ function findAmountIssues(input: CriminalInput, stage: StageInput, index: number
       'defenceFeeOutOfRange',
     ),
   );
-  return [...overrideIssues, ...findDayFeeIssues(stage, index, fees)];
+  const chosenFeeIssues = fees.flatMap(fee =>
+    findAmountRangeIssues(
+      stage.chosenFeesCents?.[fee.lineType],
+      fee,
+      ['input', 'stages', index, 'chosenFeesCents', fee.lineType],
+      'defenceFeeOutOfRange',
+    ),
+  );
+  return [...overrideIssues, ...chosenFeeIssues, ...findDayFeeIssues(stage, index, fees)];
 }
 
 /** Amounts are checked last, because their ranges follow from the other answers. */

@@ -1,7 +1,7 @@
 import { getLimit } from '../../law/lawData';
 import type { LawVersion } from '../../law/lawVersions';
 import { findScheduleAmount } from '../../law/schedules';
-import { createRangeLine } from '../amountRange';
+import { createRangeLine, scaleMidpointCents } from '../amountRange';
 import { type CostLine, createLine, type LineType } from '../invoice/costLine';
 import { createQuantityLine } from '../invoice/expenseLines';
 import { createScheduleLine } from '../invoice/feeLines';
@@ -28,20 +28,30 @@ export function createAppointedLine(
   return createQuantityLine(type, code, 'fee', quantity, getAppointedCents(code, lawVersion));
 }
 
+/** The amount chosen for `fee` as a whole, or undefined if it follows `midpointPercent`. */
+export function findChosenCents(
+  fee: RangeFee,
+  input: CriminalInput,
+  stage: StageInput,
+): number | undefined {
+  return stage.chosenFeesCents?.[fee.lineType] ?? input.feeOverridesCents?.[fee.code];
+}
+
 /** Private counsel's amounts for one fee. Consecutive days of equal amount share a line. */
 export function createChosenLines(
   fee: RangeFee,
   input: CriminalInput,
-  { hearingDayFeesCents = [] }: StageInput,
+  stage: StageInput,
 ): CostLine[] {
   const { lineType, code, quantity, firstDayIndex } = fee;
-  const codeCents = input.feeOverridesCents?.[code] ?? fee.midpointCents;
+  const feeCents =
+    findChosenCents(fee, input, stage) ?? scaleMidpointCents(fee, input.midpointPercent ?? 100);
   if (firstDayIndex === null) {
-    return [createRangeLine(lineType, code, fee, quantity, codeCents)];
+    return [createRangeLine(lineType, code, fee, quantity, feeCents)];
   }
   const groups: { dayCount: number; unitCents: number }[] = [];
   for (let dayIndex = firstDayIndex; dayIndex < firstDayIndex + quantity; dayIndex++) {
-    const unitCents = hearingDayFeesCents[dayIndex] ?? codeCents;
+    const unitCents = stage.hearingDayFeesCents?.[dayIndex] ?? feeCents;
     const lastGroup = groups[groups.length - 1];
     if (lastGroup?.unitCents === unitCents) {
       lastGroup.dayCount++;

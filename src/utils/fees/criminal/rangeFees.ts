@@ -27,10 +27,17 @@ export type CriminalStructure = Procedure & {
   stages: readonly StageStructure[];
 };
 
+export const RANGE_FEE_TYPES = [
+  'basicFee',
+  'defenceProceedingsFee',
+  'trialDayFee',
+  'nonTrialHearingFee',
+] as const;
+
 export type RangeFee = AmountRange & {
   stage: StageLevel;
   code: string;
-  lineType: 'basicFee' | 'defenceProceedingsFee' | 'trialDayFee' | 'nonTrialHearingFee';
+  lineType: (typeof RANGE_FEE_TYPES)[number];
   /** How often the fee arises in its stage. */
   quantity: number;
   /** Index of the fee's first day in `hearingDayFeesCents`; null unless it is paid per day. */

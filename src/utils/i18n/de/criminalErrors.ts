@@ -10,5 +10,6 @@ export const criminalErrors = {
   moreLongDaysThanDays: 'Es sind mehr lange Tage als Hauptverhandlungstage angegeben.',
   moreDayFeesThanDays: 'Es sind mehr Tagesbeträge als Termine angegeben.',
   notDefenceFeeCode: 'Diese Nummer gehört nicht zu Teil 4 oder 5 des Vergütungsverzeichnisses.',
+  midpointPercentAboveMaximum: 'Möglich sind höchstens 200 % der Mittelgebühr.',
   defenceFeeOutOfRange: 'Der Betrag muss im Gebührenrahmen liegen: {{expected}}.',
 };

@@ -10,5 +10,6 @@ export const criminalErrors: typeof german = {
   moreLongDaysThanDays: 'There are more long days than trial days.',
   moreDayFeesThanDays: 'There are more daily amounts than hearings.',
   notDefenceFeeCode: 'This number is not in Part 4 or 5 of the fee schedule.',
+  midpointPercentAboveMaximum: 'At most 200 % of the midpoint is possible.',
   defenceFeeOutOfRange: 'The amount must be within the fee range: {{expected}}.',
 };
