@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Line, Rect, Text as SvgText } from 'react-native-svg';
+import { useTheme } from '../../context/theme/theme';
+import { FONTS, SIZES, TYPOGRAPHY } from '../../context/theme/tokens';
+import type { SettlementComparison } from '../../utils/fees/settlementCheck/settlementComparison';
+import { formatCompactCents, formatPercent } from '../../utils/money/formatting';
+import { describeChart } from '../../utils/sharing/settlementCheckVerdict';
+import { layOutChart } from './chartLayout';
+
+const LINE_WIDTH = 2.5;
+const MARKER_RADIUS = 5.5;
+/** A larger label would cover more than half of the plot at 320 dp. */
+const MAXIMUM_LABEL_SCALE = 1.3;
+
+type Props = { comparison: SettlementComparison; winProbabilityPercent: number };
+
+/** Judgment and settlement over the chance of winning. The settlement is better in the shaded area. */
+export function OutcomeChart({ comparison, winProbabilityPercent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const fontSize = TYPOGRAPHY.badge.fontSize * Math.min(fontScale, MAXIMUM_LABEL_SCALE);
+  const layout = layOutChart(comparison, winProbabilityPercent, { width, fontSize });
+  const { plot, zeroLine, marker, settlementY } = layout;
+  const axisText = { fontSize, fontFamily: FONTS.regular, fill: colors.textMuted };
+  const lineText = { fontSize, fontFamily: FONTS.semiBold };
+  const line = {
+    x1: plot.left,
+    x2: plot.right,
+    strokeWidth: LINE_WIDTH,
+    strokeLinecap: 'round',
+  } as const;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeChart(comparison.chart, winProbabilityPercent, t)}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={{ height: layout.height }}
+    >
+      {width > 0 && (
+        <Svg width={width} height={layout.height}>
+          <Rect
+            x={plot.left}
+            y={plot.top}
+            width={layout.settlementAreaRight - plot.left}
+            height={plot.bottom - plot.top}
+            fill={colors.successContainer}
+          />
+          <Line
+            x1={zeroLine.left}
+            x2={zeroLine.right}
+            y1={zeroLine.y}
+            y2={zeroLine.y}
+            stroke={colors.divider}
+            strokeWidth={SIZES.border}
+          />
+          <Line {...line} y1={settlementY} y2={settlementY} stroke={colors.success} />
+          <Line {...line} y1={layout.lostY} y2={layout.wonY} stroke={colors.primary} />
+          <Circle
+            cx={marker.x}
+            cy={marker.y}
+            r={MARKER_RADIUS}
+            fill={colors.primary}
+            stroke={colors.surface}
+            strokeWidth={SIZES.focusBorder}
+          />
+          <SvgText {...layout.settlementLabel} {...lineText} fill={colors.success}>
+            {t('settlementCheck.settlement')}
+          </SvgText>
+          <SvgText {...layout.judgmentLabel} {...lineText} fill={colors.primary}>
+            {t('settlementCheck.judgment')}
+          </SvgText>
+          <SvgText {...layout.zeroLabel} {...axisText}>
+            {formatCompactCents(0)}
+          </SvgText>
+          {layout.ticks.map(({ percent, ...position }) => (
+            <SvgText key={position.textAnchor} {...position} {...axisText}>
+              {formatPercent(percent)}
+            </SvgText>
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}
