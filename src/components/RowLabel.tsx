@@ -27,7 +27,7 @@ export function RowLabel({ label, description, isLocked, color }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, paddingVertical: SPACING.small },
+  container: { flex: 1, paddingVertical: SPACING.medium },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.small },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/theme/theme';
-import { type TextVariant, TYPOGRAPHY } from '../context/theme/tokens';
+import { FONTS, type TextVariant, TYPOGRAPHY } from '../context/theme/tokens';
 
 type Props = TextInputProps & { variant: TextVariant };
 
@@ -9,7 +9,9 @@ type Props = TextInputProps & { variant: TextVariant };
 export function TextInput({ variant, style, ...inputProps }: Props): ReactElement {
   const { colors, isDark } = useTheme();
   // No lineHeight: it shifts the text of a single-line input on iOS.
-  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  const { fontSize } = TYPOGRAPHY[variant];
+  // A placeholder in the weight of a value would be mistaken for one.
+  const fontFamily = inputProps.value === '' ? FONTS.regular : TYPOGRAPHY[variant].fontFamily;
   return (
     <NativeTextInput
       autoCorrect={false}

@@ -10,6 +10,8 @@ import { useAnnouncement } from './useAnnouncement';
 /** The bar stays above the keyboard, so it must leave room for the fields. */
 const MAXIMUM_FONT_SCALE = 1.3;
 const LONG_AMOUNT_LENGTH = 11;
+/** Keeps the height steady when a long amount switches to the smaller size. */
+const BAR_HEIGHT = 74;
 
 type Props = {
   caption: string;
@@ -45,6 +47,8 @@ export function TotalBar({ caption, totalCents, action }: Props): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
+    minHeight: BAR_HEIGHT,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

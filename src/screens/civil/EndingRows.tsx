@@ -22,7 +22,7 @@ export function EndingRows({
       <ChoiceField
         label={t('civil.instance.ending')}
         helpId="instanceEnding"
-        options={getEndingOptions(instance).map(ending => ({
+        options={getEndingOptions(calculator.form, instance).map(ending => ({
           value: ending,
           label: t(`report.ending.${ending}`),
         }))}

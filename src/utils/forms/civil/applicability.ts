@@ -87,8 +87,12 @@ export function hasLawyer(form: CivilForm, side: Side): boolean {
   return form[side].hasLawyer ?? (side === 'own' || !isOpponentDefaulting(form));
 }
 
-export function getEndingOptions(instance: InstanceForm): Ending[] {
-  return ENDINGS.filter(ending => ending !== 'rejectionOrder' || instance.level === 'appeal');
+/** Only a civil appeal can end by a rejection order (§ 522 Abs. 2 ZPO, § 66 Abs. 2 S. 3 ArbGG). */
+export function getEndingOptions(form: CivilForm, instance: InstanceForm): Ending[] {
+  const canBeRejected = instance.level === 'appeal' && form.courtBranch !== 'labour';
+  return ENDINGS.filter(
+    ending => ending !== 'rejectionOrder' || canBeRejected || ending === instance.ending,
+  );
 }
 
 export type InstanceQuestion =
@@ -141,7 +145,11 @@ export function getApplicableQuestions(
 }
 
 /** The switch for VV 1010 is preset on above three hearings, and off at exactly three. */
+export function isExtensiveEvidencePreset(hearingCount: number): boolean {
+  return hearingCount > EXTENSIVE_EVIDENCE_HEARING_COUNT;
+}
+
 export function hasExtensiveEvidence(instance: InstanceForm): boolean {
   const hearingCount = findFieldValue('count', instance.hearingCount) ?? 0;
-  return instance.hasExtensiveEvidence ?? hearingCount > EXTENSIVE_EVIDENCE_HEARING_COUNT;
+  return instance.hasExtensiveEvidence ?? isExtensiveEvidencePreset(hearingCount);
 }

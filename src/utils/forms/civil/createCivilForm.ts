@@ -7,7 +7,7 @@ import type {
 import type { LawVersion } from '../../law/lawVersions';
 import { createAmountText, createFieldText, createOptionalAmountText } from '../fieldText';
 import { createTravelForm } from '../travelForm';
-import { isOpponentDefaulting } from './applicability';
+import { isExtensiveEvidencePreset, isOpponentDefaulting } from './applicability';
 import {
   type CivilForm,
   type CourtStageForm,
@@ -64,6 +64,8 @@ function createCourtStageForm(
 }
 
 function createInstanceForm(instance: InstanceInput, defaults: CaseDefaults): InstanceForm {
+  const isPresetAnswer =
+    instance.hasExtensiveEvidence === isExtensiveEvidencePreset(instance.hearingCount);
   return {
     ...createCourtStageForm(instance, defaults),
     level: instance.level,
@@ -72,7 +74,7 @@ function createInstanceForm(instance: InstanceInput, defaults: CaseDefaults): In
     hearingCount: createFieldText('count', instance.hearingCount),
     isHearingContested: instance.isHearingContested,
     hasSettlementConference: instance.hasSettlementConference,
-    hasExtensiveEvidence: instance.hasExtensiveEvidence,
+    hasExtensiveEvidence: isPresetAnswer ? null : instance.hasExtensiveEvidence,
     appellant: instance.appellant,
     defaultingParty: instance.defaultingParty,
     hasContestedCostDecision: instance.hasContestedCostDecision,
