@@ -5,21 +5,21 @@ import { useEntitlement } from '../../context/storeHooks';
 import { describeTrialDaysLeft } from './describeTrialDaysLeft';
 import { StoreNotice } from './StoreNotice';
 import type { ProductState } from './useProduct';
-import type { StoreActionState } from './useStoreAction';
+import type { StoreAction, StoreActionState } from './useStoreAction';
 
-type Props = { product: ProductState; storeAction: StoreActionState };
+type Props = {
+  product: ProductState;
+  failure: StoreActionState['failure'];
+  onRetry: (action: StoreAction) => void;
+};
 
 /** The one most relevant notice: a request's outcome precedes the standing state of the account. */
-export function PaywallNotice({ product, storeAction }: Props): ReactElement | null {
+export function PaywallNotice({ product, failure, onRetry }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { status, trialDaysLeft, isPurchasePending } = useEntitlement(state => state);
-  const { failure, runAction } = storeAction;
 
-  if (status === 'pro') {
-    return <StoreNotice kind="owned" />;
-  }
   if (failure) {
-    return <StoreNotice kind={failure.outcome} onRetry={() => runAction(failure.action)} />;
+    return <StoreNotice kind={failure.outcome} onRetry={() => onRetry(failure.action)} />;
   }
   if (!product.isConnected) {
     return <StoreNotice kind="disconnected" />;

@@ -7,8 +7,9 @@ import { useEntitlement } from '../../context/storeHooks';
 import { SPACING } from '../../context/theme/tokens';
 import { TRIAL_DAY_COUNT } from '../../utils/billing/entitlement';
 import { PaywallNotice } from './PaywallNotice';
+import { StoreNotice } from './StoreNotice';
 import type { ProductState } from './useProduct';
-import type { StoreActionState } from './useStoreAction';
+import type { StoreAction, StoreActionState } from './useStoreAction';
 
 type Props = { product: ProductState; storeAction: StoreActionState; onDone: () => void };
 
@@ -16,24 +17,32 @@ export function PurchaseControls({ product, storeAction, onDone }: Props): React
   const { t } = useTranslation();
   const status = useEntitlement(state => state.status);
   const { displayPrice, loadFailure } = product;
-  const { runningAction, runAction } = storeAction;
+  const { runningAction, failure } = storeAction;
   const isTrialAvailable = status === 'free';
   const isPriceLoading = displayPrice === null && loadFailure === null;
   // App Review Guideline 3.1.1: the price must be stated before a trial starts.
   const isOfferDisabled = displayPrice === null || runningAction !== null;
   const purchaseLabel = t('paywall.purchase');
 
+  function runAction(action: StoreAction): void {
+    // The action's notice replaces the one that offers to load the price again.
+    if (loadFailure) {
+      product.loadProduct();
+    }
+    storeAction.runAction(action);
+  }
+
   if (status === 'pro') {
     return (
       <View style={[styles.controls, styles.ownedControls]}>
-        <PaywallNotice product={product} storeAction={storeAction} />
+        <StoreNotice kind="owned" />
         <Button label={t('common.done')} onPress={onDone} />
       </View>
     );
   }
   return (
     <View style={styles.controls}>
-      <PaywallNotice product={product} storeAction={storeAction} />
+      <PaywallNotice product={product} failure={failure} onRetry={runAction} />
       {isTrialAvailable && (
         <Button
           label={t('paywall.startTrial', { dayCount: TRIAL_DAY_COUNT })}

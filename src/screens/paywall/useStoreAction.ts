@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { BillingOutcome } from '../../context/entitlementStore';
-import { useAppStores } from '../../context/storeHooks';
+import { useAppStores, useEntitlement } from '../../context/storeHooks';
 
-type StoreAction = 'startTrial' | 'purchase' | 'restore';
+export type StoreAction = 'startTrial' | 'purchase' | 'restore';
 
 export type UnsuccessfulOutcome = Exclude<BillingOutcome, 'success'>;
 
@@ -20,14 +20,17 @@ export function useStoreAction(): StoreActionState {
   const { t } = useTranslation();
   const { entitlement } = useAppStores();
   const [runningAction, setRunningAction] = useState<StoreAction | null>(null);
-  const [failure, setFailure] = useState<StoreActionState['failure']>(null);
+  const [lastFailure, setLastFailure] = useState<StoreActionState['failure']>(null);
+  const isPurchasePending = useEntitlement(state => state.isPurchasePending);
+  // The store can decline a pending purchase later.
+  const failure = lastFailure?.outcome === 'pending' && !isPurchasePending ? null : lastFailure;
   useAnnouncement(failure && t(`paywall.notice.${failure.outcome}.title`));
 
   async function runAction(action: StoreAction): Promise<void> {
-    setFailure(null);
+    setLastFailure(null);
     setRunningAction(action);
     const outcome = await entitlement.getState()[action]();
-    setFailure(outcome === 'success' ? null : { action, outcome });
+    setLastFailure(outcome === 'success' ? null : { action, outcome });
     setRunningAction(null);
   }
 
