@@ -22,6 +22,18 @@ function allocateCase(input: object) {
 }
 
 describe('cost rule', () => {
+  test('a payment order takes the rule of its lawsuit, not that of the appeal', () => {
+    const instances = [
+      { ...FIRST, costRule: createQuotaRule(1, 3) },
+      { ...APPEAL, costRule: createQuotaRule(0) },
+    ];
+
+    expect(allocateCase({ paymentOrder: {}, instances }).stages[0]?.costRule).toMatchObject({
+      rule: createQuotaRule(1, 3),
+      isInherited: true,
+    });
+  });
+
   test.each([
     ['judgment', {}, 100, 'costRisk'],
     ['disposal', {}, 100, 'costRisk'],

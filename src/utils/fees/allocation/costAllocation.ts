@@ -23,9 +23,9 @@ export type DefaultRuleReason =
 
 export type AppliedCostRule = {
   rule: CostRule;
-  /** Null if the rule was entered, for this stage or for the last instance. */
+  /** Null if the rule was entered, for this stage or for the one that it is inherited from. */
   defaultReason: DefaultRuleReason | null;
-  /** The stage has no rule of its own and takes that of the last instance. */
+  /** The stage has no rule of its own and takes that of a later instance. */
   isInherited: boolean;
   /** The parties agreed the rule in a settlement; otherwise the court decided it. */
   isAgreed: boolean;

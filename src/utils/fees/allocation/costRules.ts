@@ -1,7 +1,14 @@
 import { multiplyCents } from '../../money/arithmetic';
-import type { CivilInput, CostRule, InstanceInput, PaymentOrderInput } from '../civil/civilInput';
+import type {
+  CivilInput,
+  CostRule,
+  InstanceInput,
+  PaymentOrderInput,
+  Quota,
+} from '../civil/civilInput';
 import {
   getInitiatingSide,
+  getLawsuitAfterPaymentOrder,
   getOtherSide,
   getPlaintiffSide,
   isCompleteSettlement,
@@ -49,11 +56,18 @@ function getDefaultRule(input: CivilInput, stage: InstanceInput | PaymentOrderIn
   }
 }
 
-/** The stage's own rule; otherwise the rule of the last instance, entered or default. */
+/**
+ * The stage's own rule; otherwise the rule of the last instance, entered or default. The costs of a
+ * payment order are costs of the lawsuit that follows it (§ 696 Abs. 1 S. 5 ZPO) and take its rule.
+ */
 export function resolveCostRule(
   input: CivilInput,
   stage: InstanceInput | PaymentOrderInput,
 ): AppliedCostRule {
+  const lawsuit = getLawsuitAfterPaymentOrder(input);
+  if (lawsuit && stage === input.paymentOrder && !stage.costRule) {
+    return { ...resolveCostRule(input, lawsuit), isInherited: true };
+  }
   const lastStage = input.instances[input.instances.length - 1] ?? stage;
   const source = stage.costRule ? stage : lastStage;
   const { rule, reason } = source.costRule
@@ -78,9 +92,14 @@ export function calculateShareCents(cents: number, numerator: number, denominato
   );
 }
 
-/** Rounds the plaintiff's share and derives the other. Without a quota, the sides pay half each. */
+/** Without a quota, the sides pay half each of what they share (§ 92 Abs. 1 S. 2 ZPO). */
+export function getPlaintiffQuota(rule: CostRule): Quota {
+  return rule.kind === 'quota' ? rule.plaintiffQuota : EQUAL_QUOTA;
+}
+
+/** Rounds the plaintiff's share and derives the other. */
 export function splitCents(input: CivilInput, totalCents: number, rule: CostRule): CentsBySide {
-  const { numerator, denominator } = rule.kind === 'quota' ? rule.plaintiffQuota : EQUAL_QUOTA;
+  const { numerator, denominator } = getPlaintiffQuota(rule);
   const plaintiffCents = calculateShareCents(totalCents, numerator, denominator);
   const defendantCents = totalCents - plaintiffCents;
   return input.clientRole === 'plaintiff'

@@ -131,6 +131,7 @@ type CivilFields = v.InferOutput<typeof civilFieldsSchema>;
 type LawVersions = Record<Party, LawVersion>;
 type CourtStageDefaults = { disputeValueCents: number; lawVersions: LawVersions };
 
+export type Quota = v.InferOutput<typeof quotaSchema>;
 export type CostRule = v.InferOutput<typeof costRuleSchema>;
 export type CourtBranch = CivilFields['courtBranch'];
 export type OutOfCourtInput = Required<v.InferOutput<typeof outOfCourtSchema>>;
