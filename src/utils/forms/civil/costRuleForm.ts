@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import type { CostRule } from '../../fees/civil/civilInput';
+import type { CostRule, Quota } from '../../fees/civil/civilInput';
+import { formatPercent } from '../../money/formatting';
 import type { FieldReader } from '../fieldReader';
 import { createFieldText } from '../fieldText';
 
@@ -17,13 +18,27 @@ export const DEFAULT_COST_RULE_FORM: CostRuleForm = { kind: 'default', plaintiff
 /** Where the quota's errors are reported, relative to the cost rule. */
 export const QUOTA_PATH = 'plaintiffQuota.numerator';
 
+export const FRACTION_SLASH = /[/⁄]/;
+
 const PERCENT_DENOMINATOR = 10_000;
+
+/** Null for a quota that reads better as a fraction. */
+function findPercent({ numerator, denominator }: Quota): number | null {
+  const isPercentage = denominator === 100 || denominator === PERCENT_DENOMINATOR;
+  return isPercentage ? (numerator * 100) / denominator : null;
+}
+
+/** `33,5 %` or `2/3`, whichever way the quota was entered. */
+export function formatQuota(quota: Quota): string {
+  const percent = findPercent(quota);
+  return percent === null ? `${quota.numerator}/${quota.denominator}` : formatPercent(percent);
+}
 
 function readQuota(
   reader: FieldReader,
   text: string,
 ): { numerator?: number; denominator?: number } {
-  const slashIndex = text.search(/[/⁄]/);
+  const slashIndex = text.search(FRACTION_SLASH);
   if (slashIndex >= 0) {
     return {
       numerator: reader.readRequired('count', QUOTA_PATH, text.slice(0, slashIndex)),
@@ -53,10 +68,8 @@ export function createCostRuleForm(costRule: CostRule | undefined): CostRuleForm
   if (costRule?.kind !== 'quota') {
     return { ...DEFAULT_COST_RULE_FORM, kind: costRule?.kind ?? 'default' };
   }
-  const { numerator, denominator } = costRule.plaintiffQuota;
+  const percent = findPercent(costRule.plaintiffQuota);
   const plaintiffQuota =
-    denominator === PERCENT_DENOMINATOR
-      ? createFieldText('decimal', numerator / 100)
-      : `${numerator}/${denominator}`;
+    percent === null ? formatQuota(costRule.plaintiffQuota) : createFieldText('decimal', percent);
   return { kind: 'quota', plaintiffQuota };
 }

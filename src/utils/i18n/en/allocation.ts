@@ -1,3 +1,162 @@
 import type { allocation as german } from '../de/allocation';
 
-export const allocation: typeof german = {};
+export const allocation: typeof german = {
+  view: {
+    lines: 'Line items',
+    allocation: 'Who pays what',
+  },
+  side: {
+    own: 'Client',
+    opponent: 'Opponent',
+  },
+  role: {
+    plaintiff: 'Plaintiff',
+    defendant: 'Defendant',
+    applicant: 'Applicant',
+    respondent: 'Respondent',
+  },
+  payment: {
+    own: 'Client to opponent',
+    opponent: 'Opponent to client',
+  },
+  burden: {
+    title: 'The client’s burden',
+    description: 'What remains once everyone has paid',
+    riskTitle: 'The client’s cost risk',
+    riskDescription: 'If the cost decision goes wholly against the client',
+    riskAfterDamages:
+      'If the cost decision goes wholly against the client, less the business fee awarded',
+    termsTitle: 'The client’s account',
+  },
+  advance: {
+    title: 'Due now',
+    own: 'Court fee at filing',
+    opponent: 'The opponent pays the advance of {{amount}}',
+    legalAid: 'No advance with legal aid, § 122 ZPO',
+    labourCourt: 'No advance, § 11 GKG',
+  },
+  outcome: {
+    title: 'Burden by outcome',
+    won: 'Won',
+    lost: 'Lost',
+    settled: 'Settled',
+    assumption:
+      'Costs only, without the claim itself. Settlement of the value in dispute: {{rule}}.',
+  },
+  settlementCheck: 'Check a settlement',
+  settlementCheckDescription: 'Is the offer worth taking?',
+  noCourtStage:
+    'Without court proceedings there is no cost order. Whether the opponent must make good the costs depends on substantive law.',
+  rule: {
+    title: 'Cost rule',
+    bearsAll: '{{party}} bears the costs',
+    eachBearsOwnCosts: 'Each side bears its own costs',
+    eachBearsOwnCostsShort: 'Own costs',
+    inherited: 'Taken from the last instance.',
+    inheritedFromLawsuit: 'Taken from the lawsuit.',
+    reason: {
+      costRisk: 'Assumed, as the cost risk.',
+      settlement: 'Usual after a settlement, § 98 ZPO.',
+      default: 'Usual after a default, § 91 ZPO.',
+      acknowledgment: 'Usual after an acknowledgment, § 91 ZPO.',
+      withdrawal: 'Usual after a withdrawal, § 269 Abs. 3, § 516 Abs. 3 ZPO.',
+      rejectionOrder: 'Usual after a rejection, § 97 Abs. 1 ZPO.',
+      paymentOrder: 'Usual for a payment order, § 692 Abs. 1 Nr. 3 ZPO.',
+    },
+  },
+  editor: {
+    mode: {
+      default: 'Usual rule',
+      percent: 'Percent',
+      fraction: 'Fraction',
+      eachBearsOwnCosts: 'Each bears its own costs',
+    },
+    share: 'Share of {{party}}',
+    percent: 'Share in percent',
+    numerator: 'Numerator',
+    denominator: 'Denominator',
+    shareMissing: 'Without a valid share, the current cost rule stays.',
+  },
+  step: {
+    title: 'Equalisation, § 106 ZPO',
+    textTitle: 'Equalisation',
+    courtCosts: 'Court costs',
+    lawyerCosts: 'Lawyers’ costs',
+    result: 'Result',
+    total: 'Total',
+    share: '{{role}}’s share',
+    advance: '{{role}}’s advance',
+    withOutlays: 'with outlays',
+    surplus: 'Surplus',
+    surplusDescription: 'Advance above the payer’s share',
+    appliedDescription: 'applied to that side’s share',
+    refund: 'Court refunds',
+    refundRecipient: {
+      own: 'to the client',
+      opponent: 'to the opponent',
+    },
+    outstanding: '{{role}} still pays',
+    toCourt: 'to the court',
+    waived: 'Not collected',
+    waivedDescription: 'legal aid, § 122 ZPO',
+    costs: '{{role}}’s costs',
+    net: 'net of deductible VAT',
+    noLawyer: 'no lawyer',
+    ownCosts: 'Less that side’s own costs',
+    reimburses: '{{role}} reimburses',
+    noReimbursement: 'No reimbursement',
+  },
+  remark: {
+    eachBearsOwnCosts: 'Each side bears its own lawyer’s costs (§ 92 Abs. 1 ZPO).',
+    labourFirstInstance:
+      'Up to the end of the first instance each side bears its own lawyer’s costs, even if it wins (§ 12a Abs. 1 ArbGG).',
+    businessFee:
+      'The business fee is not part of the costs of the proceedings. It is credited here only as far as it is awarded (§ 15a Abs. 3 RVG).',
+    advanceNotApplied:
+      'The advance is not applied to the share of the party with legal aid (§ 31 Abs. 3 GKG).',
+    advanceApplied:
+      'After a settlement the advance is applied despite legal aid. § 31 Abs. 4 GKG is assumed not to apply.',
+    legalAid: {
+      own: 'With legal aid and no instalments, the client pays neither the court nor the own lawyer in the proceedings, but does bear what is owed to the opponent (§§ 122, 123 ZPO).',
+      opponent:
+        'Although the opponent has legal aid, the opposing lawyer counts at the full fees of § 13 RVG (§ 126 ZPO).',
+    },
+  },
+  costOrderTitle: 'Cost order, all stages',
+  term: {
+    outOfCourtInvoice: 'Own lawyer, out of court',
+    courtStageInvoices: 'Own lawyer in the proceedings',
+    inputTax: 'Input tax deducted',
+    legalAidRelief: 'Covered by legal aid',
+    courtAdvances: 'Advances to the court',
+    outstandingCourtCosts: 'Still to pay to the court',
+    courtRefunds: 'Refund from the court',
+    costOrderPayable: 'Paid to the opponent',
+    costOrderReceivable: 'Paid by the opponent',
+    costOrderPassedOn: 'Of that, to the lawyer or treasury',
+    awardedDamages: 'Business fee awarded',
+  },
+  fact: {
+    personCount: '{{personCount}} persons',
+    procedure: 'Procedure',
+    settledOutOfCourt: 'settled',
+    notCredited: 'not credited',
+    awardedValue: 'awarded on',
+    enforcementOrder: 'with an enforcement order',
+    appellant: {
+      own: 'lodged by the client',
+      opponent: 'lodged by the opponent',
+    },
+    defaulting: '{{side}} in default',
+    beforeGrounds: 'before the grounds',
+    noHearing: 'no hearing',
+    hearings_one: '1 hearing',
+    hearings_other: '{{count}} hearings',
+    uncontestedHearing: 'conciliation hearing only',
+    settlementConference: 'conference with the other side',
+    contestedCostDecision: 'contested cost decision',
+    creditExpired: 'credit expired',
+    settledValue: 'partial settlement of',
+    extraValue: 'additional value',
+  },
+};
