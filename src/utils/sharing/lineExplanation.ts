@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { CostLine, LineBasis, RatedValue } from '../fees/invoice/costLine';
+import type { CostLine, LineBasis, LineType, RatedValue } from '../fees/invoice/costLine';
+import { calculateFeeCents } from '../fees/invoice/feeLines';
 import { findValueBracket } from '../law/feeTables';
 import { applyRate, multiplyCents } from '../money/arithmetic';
 import { formatCents, formatNumber, formatPercent, formatRate } from '../money/formatting';
@@ -96,23 +97,48 @@ function explainRange(basis: BasisOf<'range'>, t: TFunction): ExplanationStep[] 
   ];
 }
 
+function explainRerun(basis: BasisOf<'rerun'>, t: TFunction): ExplanationStep[] {
+  const { rated, chargedValueCents, chargedFeeCents } = basis;
+  const steps = [...explainFullFee(rated, t), explainProduct(rated)];
+  const feeCents = calculateFeeCents(rated);
+  if (feeCents > applyRate(rated.fullFeeCents, rated.rateThousandths)) {
+    steps.push(createStep(t('report.bound.minimum'), feeCents));
+  }
+  steps.push(
+    createStep(
+      t('report.step.charged', { value: formatCents(chargedValueCents) }),
+      chargedFeeCents,
+    ),
+  );
+  return steps;
+}
+
+function getPercentageBaseLabel(type: LineType, t: TFunction): string {
+  switch (type) {
+    case 'vat':
+      return t('report.step.netTotal');
+    case 'expenseAllowance':
+      return t('report.step.feesBeforeCredit');
+    default:
+      // The fee that VV 1008 increases.
+      return t('report.line.scheduleFee');
+  }
+}
+
 function explainPercentage(
   line: CostLine,
-  basis: BasisOf<'percentage'>,
+  { basisPoints, baseCents }: BasisOf<'percentage'>,
   t: TFunction,
 ): ExplanationStep[] {
-  const { basisPoints, baseCents, maximumCents } = basis;
-  return [
-    createStep(
-      t(line.type === 'vat' ? 'report.step.netTotal' : 'report.step.feesBeforeCredit'),
-      baseCents,
-    ),
-    createStep(
-      t('report.step.share', { percent: formatPercent(basisPoints / 100) }),
-      multiplyCents(baseCents, basisPoints, 10_000),
-    ),
-    ...(maximumCents === null ? [] : [createStep(t('report.bound.maximum'), maximumCents)]),
+  const shareCents = multiplyCents(baseCents, basisPoints, 10_000);
+  const steps = [
+    createStep(getPercentageBaseLabel(line.type, t), baseCents),
+    createStep(t('report.step.share', { percent: formatPercent(basisPoints / 100) }), shareCents),
   ];
+  if (line.amountCents < shareCents) {
+    steps.push(createStep(t('report.bound.maximum'), line.amountCents));
+  }
+  return steps;
 }
 
 /** The steps that lead to a line's amount; the amount itself is not among them. */
@@ -125,23 +151,16 @@ export function explainLine(line: CostLine, t: TFunction): ExplanationStep[] {
       return explainCredit(basis, amountCents, t);
     case 'cap':
       return [
-        createStep(t('report.step.uncapped'), basis.uncappedCents),
         ...explainFullFee(basis.rated, t),
         createStep(
           t('report.detail.atMost', { limit: describeRatedValue(basis.rated, t) }),
           basis.limitCents,
           basis.provision,
         ),
+        createStep(t('report.step.uncapped'), basis.uncappedCents),
       ];
     case 'rerun':
-      return [
-        ...explainFullFee(basis.rated, t),
-        explainProduct(basis.rated),
-        createStep(
-          t('report.step.charged', { value: formatCents(basis.chargedValueCents) }),
-          basis.chargedFeeCents,
-        ),
-      ];
+      return explainRerun(basis, t);
     case 'lapsed':
       return [createStep(t('report.detail.lapsed', { provision: basis.provision }), amountCents)];
     case 'range':

@@ -1,1 +1,30 @@
-export const help = {};
+export const help = {
+  libraryTitle: 'Hilfethemen',
+  search: 'Begriff oder Vorschrift suchen',
+  resultCount_one: '1 Artikel',
+  resultCount_other: '{{count}} Artikel',
+  noResultTitle: 'Kein Artikel gefunden',
+  noResultMessage: 'Versuchen Sie einen kürzeren Begriff wie „Termin“ oder eine Nummer wie „3100“.',
+  showAll: 'Alle Themen zeigen',
+  topic: {
+    basics: 'Grundlagen',
+    civil: 'Zivilprozess',
+    allocation: 'Kostenverteilung',
+    civilOptions: 'Sonderfälle im Zivilprozess',
+    settlementCheck: 'Vergleichsrechner',
+    defence: 'Straf- und Bußgeldsachen',
+    procedures: 'Weitere Verfahren und Rechnung',
+    app: 'Die App',
+  },
+  computation: 'So entsteht der Betrag',
+  amount: 'Betrag',
+  scheduleEntry: '{{reference}} nachschlagen',
+  details: 'Im Einzelnen',
+  example: 'Beispiel',
+  exampleBasis: 'Soweit nicht anders angegeben, gilt das Gebührenrecht ab 01.06.2025.',
+  provisions: 'Vorschriften',
+  related: 'Siehe auch',
+  lockedTitle: 'Dieser Artikel gehört zu PRO',
+  lockedMessage:
+    'Mit PRO lesen Sie die Erläuterung, ein durchgerechnetes Beispiel und die Vorschriften dazu.',
+};

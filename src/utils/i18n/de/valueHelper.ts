@@ -1,1 +1,60 @@
-export const valueHelper = {};
+export const valueHelper = {
+  title: 'Streitwert ermitteln',
+  matterLabel: 'Worum geht es?',
+  matter: {
+    eviction: 'Räumung',
+    rentIncrease: 'Mieterhöhung',
+    rentReduction: 'Mietminderung',
+    dismissal: 'Kündigungsschutz',
+    severalClaims: 'Mehrere Ansprüche',
+    counterclaim: 'Widerklage',
+    recurringPayments: 'Wiederkehrende Leistungen',
+  },
+  rule: {
+    eviction: 'Es zählt die Miete eines Jahres.',
+    rentIncrease: 'Bei Wohnraum zählt der Jahresbetrag der Erhöhung.',
+    rentReduction:
+      'Bei Wohnraum zählt der Jahresbetrag der Minderung, die festgestellt werden soll.',
+    dismissal: 'Es zählt höchstens das Entgelt eines Vierteljahres, ohne Abfindung.',
+    severalClaims: 'Die Werte werden addiert, ohne Zinsen und Kosten.',
+    counterclaim:
+      'Klage und Widerklage werden addiert, wenn sie verschiedene Gegenstände betreffen.',
+    recurringPayments:
+      'Es zählen dreieinhalb Jahre, im Arbeits-, Dienst- und Sozialrecht drei. Für Unterhalt gilt stattdessen § 51 FamGKG.',
+  },
+  monthly: {
+    eviction: 'Nettomiete im Monat',
+    rentIncrease: 'Erhöhung im Monat',
+    rentReduction: 'Minderung im Monat',
+    dismissal: 'Bruttoentgelt im Monat',
+    recurringPayments: 'Betrag im Monat',
+  },
+  rentHint: 'Nebenkosten nur, wenn sie als Pauschale nicht abgerechnet werden',
+  monthCount: 'Streitige Monate',
+  monthCountHint: 'Nur nötig, wenn die streitige Zeit kürzer ist',
+  optional: 'Optional',
+  areaLabel: 'Rechtsgebiet',
+  area: {
+    civil: 'Zivilrecht',
+    employment: 'Arbeitsrecht',
+    publicLaw: 'Dienst- und Sozialrecht',
+  },
+  arrears: 'Rückstand bei Klageeinreichung',
+  numberedClaim: 'Anspruch {{number}}',
+  addClaim: 'Anspruch hinzufügen',
+  removeClaim: 'Anspruch {{number}} entfernen',
+  claimValue: 'Wert der Klage',
+  counterclaimValue: 'Wert der Widerklage',
+  sameSubject: 'Derselbe Gegenstand',
+  sameSubjectDescription: 'Nur der höhere Wert zählt',
+  term: {
+    months: 'Monatsbeträge',
+    arrears: 'Rückstand',
+    claim: 'Anspruch',
+    counterclaim: 'Widerklage',
+  },
+  notCounted: '{{amount}} zählen nicht',
+  apply: 'Übernehmen',
+  discardTitle: 'Wert nicht übernehmen?',
+  discardMessage: 'Ihre Angaben auf dieser Seite werden verworfen. Der Rechner bleibt unverändert.',
+};

@@ -1,3 +1,31 @@
 import type { help as german } from '../de/help';
 
-export const help: typeof german = {};
+export const help: typeof german = {
+  libraryTitle: 'Help topics',
+  search: 'Search a term or provision',
+  resultCount_one: '1 article',
+  resultCount_other: '{{count}} articles',
+  noResultTitle: 'No article found',
+  noResultMessage: 'Try a shorter term such as “hearing”, or a number such as “3100”.',
+  showAll: 'Show all topics',
+  topic: {
+    basics: 'Basics',
+    civil: 'Civil litigation',
+    allocation: 'Allocation of costs',
+    civilOptions: 'Special cases in civil litigation',
+    settlementCheck: 'Settlement check',
+    defence: 'Criminal and regulatory offences',
+    procedures: 'Other procedures and invoicing',
+    app: 'The app',
+  },
+  computation: 'How the amount arises',
+  amount: 'Amount',
+  scheduleEntry: 'Look up {{reference}}',
+  details: 'In detail',
+  example: 'Example',
+  exampleBasis: 'Unless stated otherwise, the fee law from 01.06.2025 applies.',
+  provisions: 'Provisions',
+  related: 'See also',
+  lockedTitle: 'This article is part of PRO',
+  lockedMessage: 'With PRO you can read the explanation, a worked example and the provisions.',
+};

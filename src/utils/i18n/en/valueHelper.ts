@@ -1,3 +1,60 @@
 import type { valueHelper as german } from '../de/valueHelper';
 
-export const valueHelper: typeof german = {};
+export const valueHelper: typeof german = {
+  title: 'Work out the value',
+  matterLabel: 'What is the matter?',
+  matter: {
+    eviction: 'Eviction',
+    rentIncrease: 'Rent increase',
+    rentReduction: 'Rent reduction',
+    dismissal: 'Dismissal',
+    severalClaims: 'Several claims',
+    counterclaim: 'Counterclaim',
+    recurringPayments: 'Recurring payments',
+  },
+  rule: {
+    eviction: 'One year’s rent counts.',
+    rentIncrease: 'For housing, one year of the increase counts.',
+    rentReduction: 'For housing, one year of the reduction to be declared counts.',
+    dismissal: 'At most a quarter’s pay counts, without severance.',
+    severalClaims: 'The values are added, without interest and costs.',
+    counterclaim: 'Claim and counterclaim are added if they concern different subjects.',
+    recurringPayments:
+      'Three and a half years count; three in employment, civil service and social law. Maintenance falls under § 51 FamGKG instead.',
+  },
+  monthly: {
+    eviction: 'Monthly net rent',
+    rentIncrease: 'Monthly increase',
+    rentReduction: 'Monthly reduction',
+    dismissal: 'Monthly gross pay',
+    recurringPayments: 'Monthly amount',
+  },
+  rentHint: 'Service charges only if they are a flat rate that is never settled',
+  monthCount: 'Months in dispute',
+  monthCountHint: 'Only needed if the disputed period is shorter',
+  optional: 'Optional',
+  areaLabel: 'Area of law',
+  area: {
+    civil: 'Civil law',
+    employment: 'Employment',
+    publicLaw: 'Civil service and social law',
+  },
+  arrears: 'Arrears when the action is filed',
+  numberedClaim: 'Claim {{number}}',
+  addClaim: 'Add a claim',
+  removeClaim: 'Remove claim {{number}}',
+  claimValue: 'Value of the claim',
+  counterclaimValue: 'Value of the counterclaim',
+  sameSubject: 'Same subject',
+  sameSubjectDescription: 'Only the higher value counts',
+  term: {
+    months: 'Monthly amounts',
+    arrears: 'Arrears',
+    claim: 'Claim',
+    counterclaim: 'Counterclaim',
+  },
+  notCounted: '{{amount}} does not count',
+  apply: 'Apply',
+  discardTitle: 'Leave without the value?',
+  discardMessage: 'Your entries on this screen will be discarded. The calculator stays as it is.',
+};

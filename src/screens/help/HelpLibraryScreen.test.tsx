@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushUpdates, openTab, press, renderApp } from '../../../test/renderApp';
+
+async function openLibrary(account?: 'pro') {
+  await renderApp({ account });
+  await openTab('Settings');
+  await press('Hilfe und Erläuterungen');
+}
+
+async function search(query: string) {
+  fireEvent.changeText(screen.getByLabelText('Begriff oder Vorschrift suchen'), query);
+  await flushUpdates();
+}
+
+test('lists the topics', async () => {
+  await openLibrary();
+  expect(screen.getAllByRole('heading').map(heading => heading.props.children)).toEqual([
+    'Hilfethemen',
+    'Grundlagen',
+    'Zivilprozess',
+    'Kostenverteilung',
+    'Sonderfälle im Zivilprozess',
+    'Vergleichsrechner',
+    'Straf- und Bußgeldsachen',
+    'Weitere Verfahren und Rechnung',
+    'Die App',
+  ]);
+});
+
+test('a PRO article carries the badge without PRO', async () => {
+  await openLibrary();
+  expect(screen.getByRole('button', { name: 'Mehrvergleich, PRO' })).toBeOnTheScreen();
+});
+
+test('no article carries the badge with PRO', async () => {
+  await openLibrary('pro');
+  expect(screen.queryByRole('button', { name: /, PRO$/ })).toBeNull();
+});
+
+test('a search result opens its article', async () => {
+  await openLibrary();
+  await search('gebuehrensprung');
+  await press('Wertstufen und Gebührentabelle');
+  expect(screen.getByRole('heading', { name: 'Wertstufen und Gebührentabelle' })).toBeOnTheScreen();
+});
+
+test('a search result highlights the keyword that matches', async () => {
+  await openLibrary();
+  await search('gebuehrensprung');
+  expect(screen.getByTestId('search-match')).toHaveTextContent('Gebührensprung');
+});
+
+test('a search without a result leads back to the topics', async () => {
+  await openLibrary();
+  await search('Notarvertrag');
+  await press('Alle Themen zeigen');
+  expect(screen.getByRole('heading', { name: 'Grundlagen' })).toBeOnTheScreen();
+});
