@@ -22,6 +22,11 @@ test('an amount outside its range is rejected with the range', () => {
 
 test.each([
   [{ stages: [] }, 'stages: defenceStageRequired'],
+  [{ midpointPercent: 200.01 }, 'midpointPercent: midpointPercentAboveMaximum'],
+  [
+    { stages: [{ level: 'first', chosenFeesCents: { basicFee: 43_201 } }] },
+    'stages.0.chosenFeesCents.basicFee: defenceFeeOutOfRange',
+  ],
   [{ court: undefined }, 'court: criminalCourtRequired'],
   [
     { court: undefined, stages: [{ level: 'preliminary', hasDisposalFee: true }] },

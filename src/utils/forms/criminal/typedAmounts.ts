@@ -2,9 +2,11 @@ import { scaleMidpointCents } from '../../fees/amountRange';
 import { MAXIMUM_MIDPOINT_PERCENT } from '../../fees/criminal/criminalInput';
 import type { RangeFee } from '../../fees/criminal/rangeFees';
 import { findFieldValue } from '../fieldText';
+import type { FieldError, FieldErrors } from '../formResult';
 import type { CriminalForm } from './criminalForm';
 
 export type TypedAmounts = CriminalForm['amounts'];
+export type DayError = { dayNumber: number; error: FieldError };
 
 /**
  * The key of a fee, or of its day `dayNumber` (from 1), in `amounts` and in the form's errors. It
@@ -74,4 +76,16 @@ export function getSliderRange(
     minimum: minimumCents / 100,
     maximum: maximumCents / 100,
   };
+}
+
+/** The days of `fee` whose amount is invalid, in ascending order. */
+export function listDayErrors(
+  amounts: TypedAmounts,
+  errors: FieldErrors,
+  fee: RangeFee,
+): DayError[] {
+  return listTypedDayNumbers(amounts, fee).flatMap(dayNumber => {
+    const error = errors[getAmountKey(fee, dayNumber)];
+    return error ? [{ dayNumber, error }] : [];
+  });
 }
