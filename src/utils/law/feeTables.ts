@@ -1,5 +1,5 @@
 import { LAWS, type LawTables } from './lawData';
-import type { LawVersion } from './lawVersions';
+import { LAW_VERSIONS, type LawVersion } from './lawVersions';
 
 /** § 13 RVG, § 49 RVG and § 34 GKG. */
 export type FeeTable = 'rvg' | 'legalAid' | 'gkg';
@@ -7,46 +7,83 @@ export type FeeTable = 'rvg' | 'legalAid' | 'gkg';
 /** Wertstufe: the values from `fromCents` to `upToCents`, both inclusive, share one 1.0 fee. */
 export type ValueBracket = { fromCents: number; upToCents: number; feeCents: number };
 
-function findSteppedBracket(table: LawTables['rvg'], valueCents: number): ValueBracket {
-  const bracket = { fromCents: 1, upToCents: table.baseUpToCents, feeCents: table.baseFeeCents };
-  for (const step of table.steps) {
-    if (valueCents <= bracket.upToCents) {
-      break;
-    }
-    const coveredCents = Math.min(valueCents, step.upToCents ?? valueCents) - bracket.upToCents;
-    const stepCount = Math.ceil(coveredCents / step.stepSizeCents);
-    bracket.feeCents += stepCount * step.incrementCents;
-    bracket.upToCents += stepCount * step.stepSizeCents;
-    bracket.fromCents = bracket.upToCents - step.stepSizeCents + 1;
+/** Above `aboveCents`, the fee is `baseFeeCents` plus `incrementCents` for each step begun. */
+type Band = {
+  aboveCents: number;
+  baseFeeCents: number;
+  stepSizeCents: number;
+  incrementCents: number;
+};
+
+function createFlatBand(aboveCents: number, upToCents: number, feeCents: number): Band {
+  return {
+    aboveCents,
+    baseFeeCents: feeCents,
+    stepSizeCents: upToCents - aboveCents,
+    incrementCents: 0,
+  };
+}
+
+function countSteps(band: Band, valueCents: number): number {
+  return Math.ceil((valueCents - band.aboveCents) / band.stepSizeCents);
+}
+
+function calculateBandFeeCents(band: Band, valueCents: number): number {
+  return band.baseFeeCents + countSteps(band, valueCents) * band.incrementCents;
+}
+
+/** § 13 Abs. 1 RVG and § 34 Abs. 1 GKG: each band starts with the fee at which the last one ends. */
+function createSteppedBands(table: LawTables['rvg']): Band[] {
+  let band = createFlatBand(0, table.baseUpToCents, table.baseFeeCents);
+  let aboveCents = table.baseUpToCents;
+  const bands = [band];
+  for (const { upToCents, stepSizeCents, incrementCents } of table.steps) {
+    band = {
+      aboveCents,
+      baseFeeCents: calculateBandFeeCents(band, aboveCents),
+      stepSizeCents,
+      incrementCents,
+    };
+    bands.push(band);
+    aboveCents = upToCents ?? Infinity;
   }
-  return bracket;
+  return bands;
 }
 
 /** § 49 RVG: the § 13 fee up to the threshold, then its own rows, then one fee for all values. */
-function findLegalAidBracket(tables: LawTables, valueCents: number): ValueBracket {
+function createLegalAidBands(tables: LawTables): Band[] {
   const { thresholdCents, rows, maximumFeeCents } = tables.legalAid;
-  if (valueCents <= thresholdCents) {
-    return findSteppedBracket(tables.rvg, valueCents);
-  }
-  let fromCents = thresholdCents + 1;
-  for (const { upToCents, feeCents } of rows) {
-    if (valueCents <= upToCents) {
-      return { fromCents, upToCents, feeCents };
-    }
-    fromCents = upToCents + 1;
-  }
-  return { fromCents, upToCents: tables.limits.maximumValueCents.value, feeCents: maximumFeeCents };
+  const lastRow = { upToCents: tables.limits.maximumValueCents.value, feeCents: maximumFeeCents };
+  return [
+    ...createSteppedBands(tables.rvg).filter(band => band.aboveCents < thresholdCents),
+    ...[...rows, lastRow].map((row, index) =>
+      createFlatBand(rows[index - 1]?.upToCents ?? thresholdCents, row.upToCents, row.feeCents),
+    ),
+  ];
 }
 
-export function findValueBracket(
-  table: FeeTable,
-  lawVersion: LawVersion,
-  valueCents: number,
-): ValueBracket {
-  const { tables } = LAWS[lawVersion];
-  return table === 'legalAid'
-    ? findLegalAidBracket(tables, valueCents)
-    : findSteppedBracket(tables[table], valueCents);
+function createBands({ tables }: (typeof LAWS)[LawVersion]): Record<FeeTable, Band[]> {
+  return {
+    rvg: createSteppedBands(tables.rvg),
+    legalAid: createLegalAidBands(tables),
+    gkg: createSteppedBands(tables.gkg),
+  };
+}
+
+const BANDS = Object.fromEntries(
+  LAW_VERSIONS.map(lawVersion => [lawVersion, createBands(LAWS[lawVersion])]),
+) as Record<LawVersion, Record<FeeTable, Band[]>>;
+
+/** The last band that starts below `valueCents`. An index loop, because iterators are slow on Hermes. */
+function findBand(table: FeeTable, lawVersion: LawVersion, valueCents: number): Band {
+  const bands = BANDS[lawVersion][table];
+  for (let index = bands.length - 1; index >= 0; index--) {
+    const band = bands[index];
+    if (band && valueCents > band.aboveCents) {
+      return band;
+    }
+  }
+  throw new RangeError(`valueCents must be above 0, received ${valueCents}`);
 }
 
 /** The 1.0 fee (volle Gebühr) on `valueCents`. */
@@ -55,7 +92,21 @@ export function getFullFeeCents(
   lawVersion: LawVersion,
   valueCents: number,
 ): number {
-  return findValueBracket(table, lawVersion, valueCents).feeCents;
+  return calculateBandFeeCents(findBand(table, lawVersion, valueCents), valueCents);
+}
+
+export function findValueBracket(
+  table: FeeTable,
+  lawVersion: LawVersion,
+  valueCents: number,
+): ValueBracket {
+  const band = findBand(table, lawVersion, valueCents);
+  const upToCents = band.aboveCents + countSteps(band, valueCents) * band.stepSizeCents;
+  return {
+    fromCents: upToCents - band.stepSizeCents + 1,
+    upToCents,
+    feeCents: calculateBandFeeCents(band, valueCents),
+  };
 }
 
 /** Mindestbetrag: § 13 Abs. 3 RVG, which also governs § 49 fees, and § 34 Abs. 2 GKG. */

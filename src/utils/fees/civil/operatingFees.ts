@@ -100,18 +100,19 @@ export function getExtraValueFee(
   side: Side,
 ): OperatingFee {
   const code = CODES_BY_BRANCH[input.courtBranch].lawyer[instance.level].reducedProceedings;
-  return {
-    ...getCourtStageFee('extraValueProceedingsFee', code, input, instance, side),
-    valueCents: instance.extraSettlementValueCents,
-  };
+  const fee = getCourtStageFee('extraValueProceedingsFee', code, input, instance, side);
+  fee.valueCents = instance.extraSettlementValueCents;
+  return fee;
 }
 
 /** Terminsvertreter (VV 3401): half the main lawyer's rate, and the VV 1008 increase in full. */
 export function getSubstituteFee(mainFee: OperatingFee): OperatingFee {
   return {
-    ...mainFee,
     type: 'substituteProceedingsFee',
     code: '3401',
+    lawVersion: mainFee.lawVersion,
     rateThousandths: mainFee.rateThousandths / 2,
+    increaseThousandths: mainFee.increaseThousandths,
+    valueCents: mainFee.valueCents,
   };
 }

@@ -104,8 +104,9 @@ export function buildCourtInvoice(lines: CostLine[], lawVersion: LawVersion): In
   };
 }
 
-/** Sets the § 49 invoice beside the § 13 invoice, with the difference (§ 50 RVG). */
+/** Adds the § 49 invoice and the difference (§ 50 RVG) to a newly built § 13 `invoice`, in place. */
 export function attachTreasuryInvoice(invoice: Invoice, treasuryInvoice: Invoice): Invoice {
   const differenceCents = Math.max(invoice.totalCents - treasuryInvoice.totalCents, 0);
-  return { ...invoice, legalAid: { treasuryInvoice, differenceCents } };
+  invoice.legalAid = { treasuryInvoice, differenceCents };
+  return invoice;
 }
