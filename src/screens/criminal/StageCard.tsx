@@ -57,7 +57,7 @@ export function StageCard({ calculator, level, fees, totalCents }: Props): React
         amountCents={totalCents}
         action={
           <IconButton
-            icon="close"
+            icon="trash-can-outline"
             color="textMuted"
             iconSize={SIZES.smallIcon}
             label={t('criminal.removeStage', { stage: name })}

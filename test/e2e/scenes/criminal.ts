@@ -1,4 +1,3 @@
-import type { Locator } from '@playwright/test';
 import type { PreviewApp } from '../previewApp';
 import type { Scene } from '../scene';
 
@@ -11,14 +10,6 @@ function createScene(name: string, arrange: Scene['arrange']): Scene {
       await arrange(app);
     },
   };
-}
-
-async function scrollToTop(locator: Locator) {
-  await locator.evaluate(element => element.scrollIntoView({ block: 'start' }));
-}
-
-function getStageCard(app: PreviewApp, level: string) {
-  return app.page.getByTestId(`stage-${level}`);
 }
 
 async function openFees(app: PreviewApp, hearingDayCount: string) {
@@ -43,7 +34,12 @@ async function enterLargestCase(app: PreviewApp) {
 
 export const criminalScenes: Scene[] = [
   createScene('initial', async () => {}),
-  createScene('stages', app => scrollToTop(getStageCard(app, 'preliminary'))),
+  createScene('all-stages', async app => {
+    await app.press(app.t('criminal.courtOption.regionalCourt'), 'radio');
+    for (const stage of [app.t('report.stage.appeal'), app.t('report.stage.revision')]) {
+      await app.press(app.t('criminal.addStage', { stage }));
+    }
+  }),
   createScene('fine-missing', async app => {
     await app.press(app.t('criminal.procedure.regulatory'), 'radio');
     await app.press(app.t('report.open'));
@@ -51,6 +47,9 @@ export const criminalScenes: Scene[] = [
   createScene('regulatory', async app => {
     await app.press(app.t('criminal.procedure.regulatory'), 'radio');
     await app.fill(app.t('criminal.fine'), '200');
+    await app.press(app.t('common.moreOptions'));
+    await app.fill(app.t('criminal.otherHearings'), '2');
+    await app.press(app.t('criminal.adjustFees'));
   }),
   createScene('no-stage', async app => {
     for (const stage of [app.t('report.stage.investigation'), app.t('report.stage.first')]) {
@@ -63,12 +62,10 @@ export const criminalScenes: Scene[] = [
     await app.fill(app.t('criminal.over5Hours'), '1');
     await app.press(app.t('criminal.confiscation'), 'switch');
     await app.fill(app.t('criminal.confiscationValue'), '20');
-    await scrollToTop(app.find('button', app.t('common.moreOptions')).last());
   }),
   createScene('fees', async app => {
     await openFees(app, '3');
     await app.fill(app.t('criminal.fee.trialDayFee'), '412,50');
-    await scrollToTop(getStageCard(app, 'first'));
   }),
   createScene('out-of-range', async app => {
     await openFees(app, '3');
@@ -77,7 +74,6 @@ export const criminalScenes: Scene[] = [
     await fillDay(app, 2, '50');
     await app.press(app.t('common.done'));
     await app.find('dialog', app.t('criminal.days.title')).waitFor({ state: 'hidden' });
-    await scrollToTop(app.find('button', app.t('criminal.adjustFees')).last());
   }),
   createScene('days', async app => {
     await openFees(app, '200');
@@ -91,7 +87,6 @@ export const criminalScenes: Scene[] = [
     await app.fill(app.t('criminal.percent.label'), '120');
     await app.press(app.t('criminal.fileInspection'), 'switch');
     await app.fill(app.t('criminal.pages'), '240');
-    await scrollToTop(app.find('heading', app.t('criminal.percent.title')));
   }),
   createScene('replace-amounts', async app => {
     await openFees(app, '1');
@@ -101,7 +96,6 @@ export const criminalScenes: Scene[] = [
   createScene('largest', async app => {
     await enterLargestCase(app);
     await app.press(app.t('criminal.adjustFees'));
-    await scrollToTop(getStageCard(app, 'first'));
   }),
   createScene('breakdown', app => app.press(app.t('report.open'))),
   createScene('breakdown-appointed', async app => {

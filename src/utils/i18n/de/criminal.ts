@@ -1,5 +1,5 @@
 export const criminal = {
-  title: 'Verteidigung',
+  title: 'Strafrecht',
   total: 'Verteidigervergütung',
   checkSections: 'Bitte prüfen Sie: {{sections}}',
   procedureType: 'Verfahren',
