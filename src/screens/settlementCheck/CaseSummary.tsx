@@ -20,6 +20,7 @@ export const CaseSummary = memo(function CaseSummaryContent({
       <EntryCard
         title={t('settlementCheck.case.title')}
         entries={listCaseEntries(calculation.input, t)}
+        isStacked
         note={t('settlementCheck.case.hint')}
       />
     )

@@ -11,12 +11,22 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { SPACING } from '../../context/theme/tokens';
 import type { Calculator } from '../../context/useCalculator';
 import type { CivilForm } from '../../utils/forms/civil/civilForm';
-import { findFieldValue } from '../../utils/forms/fieldText';
+import { findFieldValue, formatFieldText } from '../../utils/forms/fieldText';
 import { type FieldError, selectErrors } from '../../utils/forms/formResult';
 import { findQuotaPercent } from '../../utils/forms/settlementCheck/ownCostQuota';
+import { formatCents, formatPercent } from '../../utils/money/formatting';
 import { PercentSlider } from './PercentSlider';
 
 const CLIENT_ROLES = ['plaintiff', 'defendant'] as const;
+
+/** The longest text that a field of half the card's width shows in full. */
+const MAXIMUM_VISIBLE_LENGTH = 10;
+
+/** Repeats an amount that its field cuts off. */
+function describeLongAmount(text: string): string | undefined {
+  const isCutOff = formatFieldText('amount', text).length > MAXIMUM_VISIBLE_LENGTH;
+  return isCutOff ? formatCents(findFieldValue('amount', text)) : undefined;
+}
 
 type UpdateForm = Calculator<'settlementCheck'>['updateForm'];
 
@@ -54,6 +64,7 @@ const CaseFields = memo(function CaseFieldsContent(props: {
           text={civil.disputeValue}
           onChangeText={disputeValue => updateForm({ civil: { ...civil, disputeValue } })}
           placeholder={t('common.valuePlaceholder')}
+          hint={describeLongAmount(civil.disputeValue)}
           error={props.valueError}
         />
         <NumberField
@@ -62,6 +73,7 @@ const CaseFields = memo(function CaseFieldsContent(props: {
           text={props.offer}
           onChangeText={offer => updateForm({ offer })}
           placeholder={t('settlementCheck.offerPlaceholder')}
+          hint={describeLongAmount(props.offer)}
           error={props.offerError}
         />
       </FieldPair>
@@ -94,6 +106,8 @@ const CostRuleFields = memo(function CostRuleFieldsContent(props: {
   updateForm: UpdateForm;
 }): ReactElement {
   const { t } = useTranslation();
+  const percent = findQuotaPercent(props.quotaText);
+  const isFraction = percent !== null && findFieldValue('decimal', props.quotaText) === null;
   return (
     <RowGroup>
       {!props.isEachBearingOwnCosts && (
@@ -101,7 +115,15 @@ const CostRuleFields = memo(function CostRuleFieldsContent(props: {
           label={t('settlementCheck.ownCostQuota')}
           helpId="costRule"
           text={props.quotaText}
-          percent={findQuotaPercent(props.quotaText)}
+          percent={percent}
+          description={
+            isFraction
+              ? t('settlementCheck.fraction', {
+                  fraction: props.quotaText,
+                  percent: formatPercent(percent),
+                })
+              : undefined
+          }
           error={props.error}
           onChangeText={ownCostQuota => props.updateForm({ ownCostQuota })}
         />

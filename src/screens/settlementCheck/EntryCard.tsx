@@ -6,10 +6,16 @@ import { Text } from '../../components/Text';
 import { SPACING } from '../../context/theme/tokens';
 import type { Entry } from '../../utils/sharing/settlementCheckEntries';
 
-type Props = { title: string; entries: Entry[]; note?: string };
+type Props = {
+  title: string;
+  entries: Entry[];
+  /** Each value is a longer description, set below its label. */
+  isStacked?: boolean;
+  note?: string;
+};
 
-/** Inputs as read-only text. A value that does not fit beside its label goes below it. */
-export function EntryCard({ title, entries, note }: Props): ReactElement {
+/** Inputs as read-only text. */
+export function EntryCard({ title, entries, isStacked, note }: Props): ReactElement {
   return (
     <Card>
       <CardHeader title={title} />
@@ -20,10 +26,10 @@ export function EntryCard({ title, entries, note }: Props): ReactElement {
           accessible
           role="group"
           aria-label={`${label}, ${value}`}
-          style={styles.entry}
+          style={[styles.entry, !isStacked && styles.row]}
         >
-          <Text style={styles.text}>{label}</Text>
-          <Text color="textMuted" style={styles.text}>
+          <Text>{label}</Text>
+          <Text variant={isStacked ? 'caption' : 'body'} color="textMuted">
             {value}
           </Text>
         </View>
@@ -38,13 +44,12 @@ export function EntryCard({ title, entries, note }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  entry: {
+  entry: { paddingVertical: SPACING.small },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.medium,
-    paddingVertical: SPACING.small,
   },
-  text: { flexShrink: 1 },
   note: { paddingVertical: SPACING.medium },
 });

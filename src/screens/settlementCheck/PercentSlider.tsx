@@ -6,6 +6,7 @@ import type { HelpId } from '../../utils/help/helpIds';
 
 type Props = {
   label: string;
+  description?: string;
   helpId: HelpId;
   text: string;
   /** The percentage that `text` stands for; null if it is empty or invalid. */

@@ -32,6 +32,7 @@ export function SettlementCheckResult({
       <EntryCard
         title={t('settlementCheck.case.title')}
         entries={listCaseEntries(input.civil, t)}
+        isStacked
       />
       <Text variant="caption" color="textMuted">
         {t('settlementCheck.exclusions')}

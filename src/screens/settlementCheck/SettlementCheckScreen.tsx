@@ -71,7 +71,10 @@ export function SettlementCheckScreen(): ReactElement {
         <Notice
           tone="error"
           title={t('settlementCheck.case.problem')}
-          message={t(`errors.${caseError.code}`, { replace: caseError.params })}
+          message={[
+            t(`errors.${caseError.code}`, { replace: caseError.params }),
+            t('settlementCheck.case.problemRemedy'),
+          ].join(' ')}
         />
       )}
       {calculation && comparison && (

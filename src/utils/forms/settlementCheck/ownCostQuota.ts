@@ -35,11 +35,12 @@ export function createOwnCostQuotaText(
   return createCostRuleForm(convertShare(rule, clientRole)).plaintiffQuota.replace(/\/100$/, '');
 }
 
-/** The percentage that the text of a quota field stands for, or null if it is empty or invalid. */
+/** The text of a quota field as a percentage with two decimals; null if it is empty or invalid. */
 export function findQuotaPercent(text: string): number | null {
   const rule = readCostRule(createFieldReader(), { kind: 'quota', plaintiffQuota: text });
   if (!v.is(costRuleSchema, rule) || rule.kind !== 'quota') {
     return null;
   }
-  return (rule.plaintiffQuota.numerator * 100) / rule.plaintiffQuota.denominator;
+  const { numerator, denominator } = rule.plaintiffQuota;
+  return Math.round((numerator * 10_000) / denominator) / 100;
 }
