@@ -53,7 +53,7 @@ export function listAmountFigures(entry: ScheduleEntry, t: TFunction): AmountFig
   );
 }
 
-/** The fee at each rate of the entry, followed by the § 49 fee of a single rate. */
+/** The fee at each rate of the entry, each followed by its § 49 fee where that applies. */
 export function listFeeFigures(
   entry: ScheduleEntry,
   valueCents: number,

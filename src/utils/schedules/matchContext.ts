@@ -1,13 +1,13 @@
-import { containsMatch } from '../search/highlight';
+import { createMatchPattern } from '../search/highlight';
 import { parseSearchTerms } from '../search/searchTerms';
 import type { ScheduleText } from './scheduleText';
 
 const MAXIMUM_KEYWORD_COUNT = 3;
 const EXCERPT_RADIUS_WORD_COUNT = 4;
 
-function findExcerpt(text: string, query: string): string | null {
+function findExcerpt(text: string, pattern: RegExp): string | null {
   const words = text.split(' ');
-  const matchIndex = words.findIndex(word => containsMatch(word, query));
+  const matchIndex = words.findIndex(word => pattern.test(word));
   if (matchIndex === -1) {
     return null;
   }
@@ -22,15 +22,16 @@ function findExcerpt(text: string, query: string): string | null {
  * else an excerpt of the summary. Returns null if code and title contain every word.
  */
 export function findMatchContext(text: ScheduleText, query: string): string | null {
-  const remainingQuery = parseSearchTerms(query)
-    .map(term => term.word)
-    .filter(word => !containsMatch(`${text.code} ${text.title}`, word))
-    .join(' ');
-  if (remainingQuery === '') {
+  const heading = `${text.code} ${text.title}`;
+  const remainingTerms = parseSearchTerms(query).filter(
+    term => !createMatchPattern([term]).test(heading),
+  );
+  if (remainingTerms.length === 0) {
     return null;
   }
-  const keywords = (text.keywords ?? []).filter(keyword => containsMatch(keyword, remainingQuery));
+  const pattern = createMatchPattern(remainingTerms);
+  const keywords = (text.keywords ?? []).filter(keyword => pattern.test(keyword));
   return keywords.length > 0
     ? keywords.slice(0, MAXIMUM_KEYWORD_COUNT).join(', ')
-    : findExcerpt(text.summary, remainingQuery);
+    : findExcerpt(text.summary, pattern);
 }

@@ -11,7 +11,7 @@ import {
 import type { ScheduleText } from './scheduleText';
 
 /** The words around a number in a citation such as "Nr. 3100 VV RVG", also without spaces. */
-const CITATION_WORD_PATTERN = /(^|[^a-z])(?:vv|kv|rvg|gkg|nrn?|nummer|no(?= ?\d))(?![a-z])/g;
+const CITATION_WORD_PATTERN = /(^|[^a-z])(?:vv|kv|rvg|gkg|nrn?|nummer|no(?= *\d))(?![a-z])/g;
 
 const SCHEDULE_NAME_PATTERNS: [Schedule, RegExp][] = [
   ['VV', /(^|[^a-z])(vv|rvg)(?![a-z])/],
@@ -41,12 +41,21 @@ function getTextSearch(schedule: Schedule): TextSearch<ScheduleText> {
   return searchCache[schedule];
 }
 
+/** A keystroke without hits searches again for `findSearchAlternatives`, with the same query. */
+const lastSearches: Partial<Record<Schedule, { query: string; codes: string[] }>> = {};
+
 /** A query that names the other schedule matches nothing: KV 3100 is not VV 3100. */
 function searchCodes(schedule: Schedule, query: string): string[] {
   if ((findNamedSchedule(query) ?? schedule) !== schedule) {
     return [];
   }
-  return getTextSearch(schedule)(removeCitationWords(query)).map(text => text.code);
+  const lastSearch = lastSearches[schedule];
+  if (lastSearch?.query === query) {
+    return lastSearch.codes;
+  }
+  const codes = getTextSearch(schedule)(removeCitationWords(query)).map(text => text.code);
+  lastSearches[schedule] = { query, codes };
+  return codes;
 }
 
 /** The entries of `lawVersion` that match, best first; all of them in order for an empty query. */

@@ -21,17 +21,23 @@ function createTermPattern({ word, stem, isPrefixOnly }: SearchTerm): string {
   return isPrefixOnly ? `(?<![a-z0-9äöüß])${pattern}` : pattern;
 }
 
-/** Splits `text` at the matches of `query`. The segments concatenate to `text`. */
-export function splitAtMatches(text: string, query: string): TextSegment[] {
-  const patterns = parseSearchTerms(query)
+/** Matches any of `terms` in unfolded text and captures the match. `terms` must not be empty. */
+export function createMatchPattern(terms: readonly SearchTerm[]): RegExp {
+  const patterns = [...terms]
     .sort((first, second) => second.word.length - first.word.length)
     .map(createTermPattern);
-  if (patterns.length === 0) {
+  return new RegExp(`(${patterns.join('|')})`, 'i');
+}
+
+/** Splits `text` at the matches of `query`. The segments concatenate to `text`. */
+export function splitAtMatches(text: string, query: string): TextSegment[] {
+  const terms = parseSearchTerms(query);
+  if (terms.length === 0) {
     return [{ text, isMatch: false }];
   }
   // With a capture group, split puts the matches at the odd indexes.
   return text
-    .split(new RegExp(`(${patterns.join('|')})`, 'i'))
+    .split(createMatchPattern(terms))
     .map((segment, index) => ({ text: segment, isMatch: index % 2 === 1 }))
     .filter(segment => segment.text !== '');
 }

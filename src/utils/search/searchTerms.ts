@@ -5,7 +5,7 @@ const MINIMUM_INFLECTED_LENGTH = 6;
 const MINIMUM_INFIX_LENGTH = 3;
 
 /**
- * Lower-case words separated by single spaces. "Gebühr", "Gebuehr" and "Gebuhr" fold to the same
+ * Lower-case words separated by spaces. "Gebühr", "Gebuehr" and "Gebuhr" fold to the same
  * text, as do ß and ss. U+0308 is a combining diaeresis and U+00AD a soft hyphen.
  */
 export function foldText(text: string): string {
@@ -16,7 +16,7 @@ export function foldText(text: string): string {
     .replace(/ö|oe/g, 'o')
     .replace(/ü|ue/g, 'u')
     .replace(/ß/g, 'ss')
-    .replace(/[^a-z0-9\u00E0-\u1FFF]+/g, ' ')
+    .replace(/[^a-z0-9 \u00E0-\u1FFF]/g, ' ')
     .trim();
 }
 

@@ -9,8 +9,8 @@ export type TextSearch<Item> = (query: string) => Item[];
 /** `text` is folded and padded with spaces, so that a space marks every word boundary. */
 type IndexedField = { text: string; weight: number };
 
-const WHOLE_WORD_FACTOR = 1.5;
-const PREFIX_FACTOR = 1.25;
+const WHOLE_WORD_FACTOR = 2;
+const PREFIX_FACTOR = 1.5;
 
 /** The score of the first field that contains the term, or 0. `fields` is sorted by weight. */
 function scoreTerm(fields: IndexedField[], { word, stem, isPrefixOnly }: SearchTerm): number {
