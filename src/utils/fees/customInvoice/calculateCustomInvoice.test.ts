@@ -94,6 +94,52 @@ describe('credits', () => {
   });
 });
 
+describe('the joint limit of § 15a Abs. 2 RVG', () => {
+  const HALF_CREDIT = { kind: 'rate', itemIndex: 0, code: '2300', rate: 0.65, valueCents: 500_000 };
+  const FULL_CREDIT = { ...HALF_CREDIT, code: '3305', rate: 1 };
+
+  function listCreditLines(credits: object[], lawVersion?: string) {
+    const { stages } = calculateReport({ items: [PROCEEDINGS_ITEM], credits }, lawVersion);
+    return stages[0]?.invoices[0]?.lines.filter(line => line.type === 'feeCredit') ?? [];
+  }
+
+  // The 1.0 fees on 5,000 € and 10,000 € were 303.00 and 558.00 in 2013, 334.00 and 614.00 in 2021.
+  test.each([
+    ['uses the highest rate', '2025-06-01', [HALF_CREDIT, FULL_CREDIT], [-23_043, -35_450]],
+    ['covers full credits', '2025-06-01', [FULL_CREDIT, FULL_CREDIT], [-35_450, -29_750]],
+    [
+      'covers partial credits in 2021',
+      '2021-01-01',
+      [HALF_CREDIT, HALF_CREDIT],
+      [-21_710, -18_200],
+    ],
+    ['omits full credits in 2021', '2021-01-01', [FULL_CREDIT, FULL_CREDIT], [-33_400, -33_400]],
+    ['does not exist in 2013', '2013-08-01', [HALF_CREDIT, HALF_CREDIT], [-19_695, -19_695]],
+    [
+      'counts no more than the value of the fee',
+      '2025-06-01',
+      [HALF_CREDIT, HALF_CREDIT, HALF_CREDIT],
+      [-23_043, -19_337, 0],
+    ],
+    [
+      'uses the law version of the credits',
+      '2025-06-01',
+      Array(2).fill({ ...HALF_CREDIT, lawVersion: '2021-01-01' }),
+      [-21_710, -18_200],
+    ],
+  ])('%s', (_title, lawVersion, credits, expectedAmounts) => {
+    const amounts = listCreditLines(credits, lawVersion).map(line => line.amountCents);
+    expect(amounts).toEqual(expectedAmounts);
+  });
+
+  test('is cited on the credit that it reduces', () => {
+    expect(listCreditLines([HALF_CREDIT, HALF_CREDIT])).toMatchObject([
+      { basis: { provision: '§\u00A015a RVG' } },
+      { basis: { provision: '§\u00A015a Abs.\u00A02 RVG' } },
+    ]);
+  });
+});
+
 test("a consultation has no schedule number and carries the user's description", () => {
   const items = [{ code: '', amountCents: 19_000, description: 'Erstberatung, § 34 RVG' }];
   expect(listLines({ items })[0]).toMatchObject({

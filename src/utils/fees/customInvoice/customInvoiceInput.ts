@@ -24,7 +24,7 @@ const MAXIMUM_CREDIT_RATE = 5;
 /** Of one fee before its quantity. */
 const MAXIMUM_ITEM_CENTS = 100_000_000;
 
-const codeSchema = v.pipe(v.string(), v.regex(/^(\d{4})?$/, 'codeNotInLawVersion'));
+const CODE_PATTERN = /^(\d{4})?$/;
 
 const rateSchema = v.pipe(
   v.number(),
@@ -39,7 +39,7 @@ const descriptionSchema = v.pipe(
 
 /** `getFeePricing` says which fields a code takes. `rate` and `amountCents` exclude VV 1008. */
 const feeItemSchema = v.strictObject({
-  code: codeSchema,
+  code: v.pipe(v.string(), v.regex(CODE_PATTERN, 'codeNotInLawVersion')),
   valueCents: v.optional(valueCentsSchema),
   rate: v.optional(rateSchema),
   amountCents: v.optional(
@@ -61,7 +61,7 @@ const creditEntries = {
   /** The item that the credit reduces. */
   itemIndex: countSchema,
   /** The earlier fee that is credited. */
-  code: v.optional(codeSchema, NO_CODE),
+  code: v.optional(v.pipe(v.string(), v.regex(CODE_PATTERN, 'codeNotFourDigits')), NO_CODE),
 };
 
 const creditSchema = v.variant('kind', [

@@ -8,6 +8,9 @@ import type { Invoice } from '../invoice/invoice';
 
 /** The code of a fee outside the schedule: a consultation (§ 34 RVG), or a freely chosen rate. */
 export const NO_CODE = '';
+export const BUSINESS_FEE_CODE = '2300';
+/** The business fee in social law, which is an amount within a range. */
+export const RANGE_BUSINESS_FEE_CODE = '2302';
 /** Beratungshilfegebühr: a gross amount, beside which no expenses are charged. */
 export const ADVICE_AID_CLIENT_FEE_CODE = '2500';
 /** Postage and telecommunication at actual cost, which excludes the allowance of VV 7002. */

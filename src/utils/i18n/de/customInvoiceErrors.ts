@@ -3,6 +3,7 @@ export const customInvoiceErrors = {
   tooManyInvoiceItems: 'Eine Rechnung kann höchstens 100 Gebühren enthalten.',
   tooManyInvoiceEntries: 'Möglich sind höchstens 30 Einträge dieser Art.',
   descriptionTooLong: 'Die Bezeichnung darf höchstens 120 Zeichen lang sein.',
+  codeNotFourDigits: 'Bitte geben Sie die vierstellige Nummer an, etwa 2300.',
   codeNotInLawVersion: 'Diese Nummer gibt es im gewählten Gebührenrecht nicht.',
   codeNotPickable: 'Diese Nummer ergibt sich aus den übrigen Angaben der Rechnung.',
   codeNeedsTreasury:

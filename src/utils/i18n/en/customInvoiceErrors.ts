@@ -5,6 +5,7 @@ export const customInvoiceErrors: typeof german = {
   tooManyInvoiceItems: 'An invoice can have at most 100 fees.',
   tooManyInvoiceEntries: 'At most 30 entries of this kind are possible.',
   descriptionTooLong: 'The description can be at most 120 characters long.',
+  codeNotFourDigits: 'Please enter the four-digit number, such as 2300.',
   codeNotInLawVersion: 'This number does not exist in the selected fee law.',
   codeNotPickable: 'This number follows from the other details of the invoice.',
   codeNeedsTreasury:
