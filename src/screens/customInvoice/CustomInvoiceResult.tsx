@@ -1,21 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type CalculationOf, calculateReport } from '../../utils/fees/calculation';
-import { ReportLines } from '../report/ReportLines';
-import { ReportSummary } from '../report/ReportSummary';
+import { AmountRow } from '../../components/AmountRow';
+import { Card } from '../../components/Card';
+import { CostLineRow } from '../../components/CostLineRow';
+import { Notice } from '../../components/Notice';
+import { ResultCard } from '../../components/ResultCard';
+import { ResultFigures } from '../../components/ResultFigures';
+import { Text } from '../../components/Text';
+import type { CalculationOf } from '../../utils/fees/calculation';
+import { itemizeCustomInvoice } from '../../utils/fees/customInvoice/calculateCustomInvoice';
+import { calculateInvoiceBalance } from '../../utils/fees/customInvoice/invoiceBalance';
+import type { CostLine } from '../../utils/fees/invoice/costLine';
+import { formatCents } from '../../utils/money/formatting';
+import { describeLine } from '../../utils/sharing/lineDescription';
+import { describeAppliedLaws } from '../../utils/sharing/reportLabels';
 
+/** The invoice as a fee note: net total, VAT, invoice total, advances and balance. */
 export function CustomInvoiceResult({
   calculation,
 }: {
   calculation: CalculationOf<'customInvoice'>;
-  isDraft?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const report = calculateReport(calculation);
+  const navigation = useNavigation();
+  const { invoice, notes } = itemizeCustomInvoice(calculation.input, calculation);
+  const balance = calculateInvoiceBalance(invoice);
+  const balanceLabel = t(`customInvoice.balance.${balance.status}`);
+  const hasAdvances = balance.advanceLines.length > 0;
+  const grossFigure = {
+    label: t('customInvoice.balance.invoiced'),
+    amountCents: balance.grossCents,
+  };
+  const netFigure = { label: t('customInvoice.netTotal'), amountCents: balance.taxableCents };
+  const figures = hasAdvances
+    ? [grossFigure, { label: t('customInvoice.advances'), amountCents: balance.advanceCents }]
+    : [netFigure, { label: t('report.line.vat'), amountCents: invoice.vatCents }];
+
+  function renderLine(line: CostLine, index: number): ReactElement {
+    return (
+      <CostLineRow
+        key={index}
+        {...describeLine(line, t)}
+        amountCents={line.amountCents}
+        // The titles of the schedule need the full width.
+        hasLongAmounts
+        onPress={() => navigation.navigate('Help', { helpId: line.helpId, line })}
+      />
+    );
+  }
+
   return (
     <>
-      <ReportSummary caption={t('report.total')} report={report} />
-      <ReportLines calculation={calculation} report={report} />
+      <ResultCard caption={balanceLabel} headline={formatCents(balance.balanceCents)}>
+        <ResultFigures figures={figures} />
+      </ResultCard>
+      {invoice.payer === 'treasury' && <Notice message={t('customInvoice.paidByTreasury')} />}
+      <Card testID="custom-invoice-lines">
+        {balance.taxableLines.map(renderLine)}
+        <AmountRow isTotal {...netFigure} />
+        {balance.vatAndVatFreeLines.map(renderLine)}
+        {hasAdvances && <AmountRow isTotal {...grossFigure} />}
+        {balance.advanceLines.map(renderLine)}
+        <AmountRow isTotal label={balanceLabel} amountCents={balance.balanceCents} />
+      </Card>
+      {notes.map(note => (
+        <Notice key={note} message={t(`report.note.${note}`)} />
+      ))}
+      <Text variant="caption" color="textMuted">
+        {describeAppliedLaws(calculation, t)}
+      </Text>
     </>
   );
 }

@@ -60,7 +60,7 @@ function readItem(reader: FieldReader, item: ItemForm, pricing: FeePricing): Par
 }
 
 /** Reduces a citation such as `Nr. 2300 VV RVG` to its number. */
-export function normalizeCode(text: string): string {
+function normalizeCode(text: string): string {
   return text.replace(/vv|rvg|nr|no|[\s.-]/gi, '');
 }
 

@@ -1,0 +1,209 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fill, getField, press, renderApp, restartApp } from '../../../test/renderApp';
+
+// Amounts are from the 2025 RVG. The 1.0 fee is 354.50 on 5,000 € and 652.00 on 10,000 €.
+
+const getTotal = () => screen.getByTestId('total-amount');
+
+async function openInvoice() {
+  const services = await renderApp({ account: 'pro' });
+  await press('Freie Rechnung');
+  return services;
+}
+
+async function searchFee(query: string) {
+  await press('Gebühr hinzufügen');
+  fireEvent.changeText(screen.getByRole('searchbox'), query);
+}
+
+async function pickFee(code: string) {
+  await searchFee(code);
+  await press(`VV ${code}`);
+}
+
+async function addValueFee(code: string, value: string) {
+  await pickFee(code);
+  await fill('Gegenstandswert', value);
+  await press('Fertig');
+}
+
+async function startEnforcement() {
+  const services = await openInvoice();
+  await press('Zwangsvollstreckung');
+  await fill('Gegenstandswert', '5000');
+  await press('Fertig');
+  return services;
+}
+
+async function addAdvance(amount: string) {
+  await press('Vorschuss hinzufügen');
+  await fill('Erhaltener Betrag, brutto', amount);
+  await press('Fertig');
+}
+
+describe('quick starts', () => {
+  test('enforcement of 5,000 € costs 150.36 €', async () => {
+    await startEnforcement();
+    expect(getTotal()).toHaveTextContent('150,36 €');
+  });
+
+  test('a consultation takes an amount', async () => {
+    await openInvoice();
+    await press('Beratung');
+    await fill('Betrag, netto', '190');
+    await press('Fertig');
+    // (190.00 + 20.00) × 1.19
+    expect(getTotal()).toHaveTextContent('249,90 €');
+  });
+
+  test.each([
+    // (392.00 + 365.00 + 20.00) × 1.19
+    ['Sozialgericht', '924,63 €'],
+    // (102.00 + 20.00) × 1.19
+    ['Beratungshilfe', '145,18 €'],
+  ])('%s gives %s without further input', async (label, expectedTotal) => {
+    await openInvoice();
+    await press(label);
+    expect(getTotal()).toHaveTextContent(expectedTotal);
+  });
+});
+
+describe('the picker', () => {
+  test('gives a new item the value of the previous one', async () => {
+    await startEnforcement();
+    await pickFee('3310');
+    expect(getField('Gegenstandswert')).toHaveDisplayValue('5.000');
+  });
+
+  test('opens no editor when it is left without a choice', async () => {
+    await startEnforcement();
+    await press('Gebühr hinzufügen');
+    await press('Zurück');
+    expect(screen.queryByRole('button', { name: 'Fertig' })).toBeNull();
+  });
+
+  test('explains a number that follows from other inputs', async () => {
+    await openInvoice();
+    await searchFee('7008');
+    expect(screen.getByText(/^Erhöhung, Kopien und Reisekosten geben Sie/)).toBeOnTheScreen();
+  });
+
+  test('finds the consultation of § 34 RVG', async () => {
+    await openInvoice();
+    await searchFee('Erstberatung');
+    await press('Beratung nach § 34 RVG');
+    expect(getField('Betrag, netto')).toBeOnTheScreen();
+  });
+});
+
+describe('errors', () => {
+  test('a row names its error while another item is incomplete', async () => {
+    await openInvoice();
+    await pickFee('3309');
+    await press('Fertig');
+    await pickFee('3102');
+    await fill('Betrag', '2000');
+    await press('Fertig');
+    expect(screen.getByText(/^Der Betrag muss im Gebührenrahmen liegen/)).toBeOnTheScreen();
+  });
+
+  test('a valid item keeps its amount beside an incomplete one', async () => {
+    await startEnforcement();
+    await pickFee('7001');
+    await press('Fertig');
+    expect(screen.getByRole('button', { name: /^VV\s3309.*106,35\s€$/ })).toBeOnTheScreen();
+  });
+
+  test('the total bar opens the incomplete entry', async () => {
+    await openInvoice();
+    await press('Zwangsvollstreckung');
+    await press('Fertig');
+    await press('Aufstellung');
+    expect(getField('Gegenstandswert')).toBeOnTheScreen();
+  });
+
+  test('an advance that is left blank is dropped', async () => {
+    await startEnforcement();
+    await addAdvance('');
+    expect(getTotal()).toHaveTextContent('150,36 €');
+  });
+});
+
+test('a second client raises the proceedings fee', async () => {
+  await startEnforcement();
+  await press('Auftraggeber erhöhen');
+  // (0.6 × 354.50 + 20.00) × 1.19
+  expect(getTotal()).toHaveTextContent('276,91 €');
+});
+
+test('the treasury pays from the table of § 49 RVG', async () => {
+  await startEnforcement();
+  await press('Staatskasse zahlt', 'switch');
+  // (0.3 × 319.00 + 19.14) × 1.19
+  expect(getTotal()).toHaveTextContent('136,66 €');
+});
+
+test('a credit stays with its fee when an earlier item is removed', async () => {
+  await openInvoice();
+  await addValueFee('3104', '10000');
+  await addValueFee('3100', '10000');
+  await press('Anrechnung hinzufügen');
+  await press('Anrechnen auf');
+  await press('2. VV 3100', 'radio');
+  await press('Fertig');
+  await press('VV 3104');
+  await press('Entfernen');
+  expect(
+    screen.getByRole('button', { name: /^Anrechnung, Auf VV\s3100.*−423,80\s€$/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a cap limits two fees to the fee on the total value', async () => {
+  await openInvoice();
+  await addValueFee('3100', '10000');
+  await addValueFee('3101', '5000');
+  await press('Obergrenze hinzufügen');
+  await press('Fertig');
+  // (1.3 × 762.00 + 20.00) × 1.19
+  expect(getTotal()).toHaveTextContent('1.202,61 €');
+});
+
+test('copies carry VAT', async () => {
+  await startEnforcement();
+  await press('Kopien');
+  await fill('Seiten schwarz-weiß', '20');
+  await press('Fertig');
+  // (126.35 + 20 × 0.50) × 1.19
+  expect(getTotal()).toHaveTextContent('162,26 €');
+});
+
+test('a VAT-free disbursement is added as entered', async () => {
+  await startEnforcement();
+  await press('Auslage hinzufügen');
+  await fill('Betrag, netto', '100');
+  await press('Ohne Umsatzsteuer', 'switch');
+  await press('Fertig');
+  expect(getTotal()).toHaveTextContent('250,36 €');
+});
+
+test("the Breakdown shows an overpayment as a credit in the client's favour", async () => {
+  await startEnforcement();
+  await addAdvance('200');
+  await press('Aufstellung');
+  expect(screen.getAllByLabelText('Guthaben des Mandanten, 49,64 €')).not.toHaveLength(0);
+});
+
+test('an editor reopens after its help article', async () => {
+  await openInvoice();
+  await press('Zwangsvollstreckung');
+  await fill('Gegenstandswert', '5000');
+  await press('Erläuterung');
+  await press('Zurück');
+  expect(getField('Gegenstandswert')).toHaveDisplayValue('5.000');
+});
+
+test('the draft survives a restart', async () => {
+  await restartApp(await startEnforcement());
+  await press('Freie Rechnung');
+  expect(getTotal()).toHaveTextContent('150,36 €');
+});
