@@ -55,7 +55,7 @@ export const SavedRow = memo(function SavedRowContent({ record, onRename }: Prop
           </View>
           <View style={styles.texts}>
             <View style={styles.line}>
-              <Text variant="bodyMedium" numberOfLines={2} style={styles.title}>
+              <Text variant="bodyMedium" numberOfLines={3} style={styles.title}>
                 {record.title}
               </Text>
               {isLocked && <ProBadge />}

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useAppStores, useShowMessage } from '../../context/storeHooks';
+import { useAppStores } from '../../context/storeHooks';
 import { createThemedStyles } from '../../context/theme/theme';
 import { RADII, SIZES, SPACING } from '../../context/theme/tokens';
 
@@ -15,10 +15,9 @@ const UNDO_TIMEOUT_MS = 10_000;
 export function UndoBar(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const showMessage = useShowMessage();
-  const { pendingDeletions, undoLastDeletion, commitDeletions } = useStore(
-    useAppStores().savedCalculations,
-  );
+  const { savedCalculations, messages } = useAppStores();
+  const { showMessage, dismissMessage } = messages.getState();
+  const { pendingDeletions, undoLastDeletion, commitDeletions } = useStore(savedCalculations);
   const lastRecord = pendingDeletions[pendingDeletions.length - 1];
   const summary = t('saved.deleted', { count: pendingDeletions.length });
   useAnnouncement(lastRecord ? `${summary} ${lastRecord.title}` : null);
@@ -27,13 +26,15 @@ export function UndoBar(): ReactElement | null {
     if (pendingDeletions.length === 0) {
       return undefined;
     }
+    // A message would cover this bar.
+    dismissMessage();
     const timer = setTimeout(async () => {
       if (!(await commitDeletions())) {
         showMessage(t('saved.deleteFailed'));
       }
     }, UNDO_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [pendingDeletions, commitDeletions, showMessage, t]);
+  }, [pendingDeletions, commitDeletions, showMessage, dismissMessage, t]);
 
   if (!lastRecord) {
     return null;

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Calculation } from '../fees/calculation';
-import { formatCompactCents } from '../money/formatting';
+import { formatCompactCents, formatFeeRate } from '../money/formatting';
 import { formatDate } from '../sharing/reportLabels';
-import { findDisputeValueCents } from './disputeValue';
 
 function getKindName(calculation: Calculation, t: TFunction): string {
   const kind = calculation.kind === 'criminal' ? calculation.input.procedureType : calculation.kind;
@@ -17,9 +16,25 @@ export function describeCalculation(calculation: Calculation, t: TFunction): str
     : kindName;
 }
 
-/** `Zivil 12.500 €`, or `Strafsache 11.01.2027` for a calculation without a value in dispute. */
 export function suggestTitle(calculation: Calculation, now: Date, t: TFunction): string {
-  const valueCents = findDisputeValueCents(calculation);
-  const detail = valueCents === null ? formatDate(now) : formatCompactCents(valueCents);
-  return `${getKindName(calculation, t)} ${detail}`;
+  switch (calculation.kind) {
+    case 'simple':
+      return t('saved.suggestedTitle.simple', {
+        rate: formatFeeRate(calculation.input.feeRate),
+        value: formatCompactCents(calculation.input.disputeValueCents),
+      });
+    case 'civil':
+      return t('saved.suggestedTitle.civil', {
+        value: formatCompactCents(calculation.input.disputeValueCents),
+      });
+    case 'settlementCheck':
+      return t('saved.suggestedTitle.settlementCheck', {
+        value: formatCompactCents(calculation.input.civil.disputeValueCents),
+      });
+    default:
+      return t('saved.suggestedTitle.dated', {
+        kind: getKindName(calculation, t),
+        date: formatDate(now),
+      });
+  }
 }

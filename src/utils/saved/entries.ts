@@ -1,5 +1,5 @@
+import type { Calculation } from '../fees/calculation';
 import type { SavedCalculation } from '../storage/savedCalculations';
-import { findDisputeValueCents } from './disputeValue';
 
 export const SORT_ORDERS = ['date', 'title'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
@@ -41,6 +41,19 @@ function listNotations(cents: number): string {
   const fraction = digits.slice(-2);
   const groupedEuros = euros.replace(/\B(?=(\d{3})+$)/g, '.');
   return ` ${euros},${fraction} ${euros}.${fraction} ${groupedEuros},${fraction}`;
+}
+
+/** Null for the kinds of calculation that have no single value in dispute. */
+function findDisputeValueCents(calculation: Calculation): number | null {
+  switch (calculation.kind) {
+    case 'simple':
+    case 'civil':
+      return calculation.input.disputeValueCents;
+    case 'settlementCheck':
+      return calculation.input.civil.disputeValueCents;
+    default:
+      return null;
+  }
 }
 
 export function createEntry(record: SavedCalculation): SavedEntry {

@@ -28,6 +28,12 @@ export const saved = {
     settlementCheck: 'Vergleichsrechner',
     customInvoice: 'Freie Rechnung',
   },
+  suggestedTitle: {
+    simple: '{{rate}}-Gebühr aus {{value}}',
+    civil: 'Zivilsache über {{value}}',
+    settlementCheck: 'Vergleich, Streitwert {{value}}',
+    dated: '{{kind}} vom {{date}}',
+  },
   search: 'Titel oder Betrag suchen',
   matchCount_one: '1 Treffer',
   matchCount_other: '{{count}} Treffer',

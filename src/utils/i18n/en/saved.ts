@@ -28,6 +28,12 @@ export const saved: typeof german = {
     settlementCheck: 'Settlement check',
     customInvoice: 'Custom invoice',
   },
+  suggestedTitle: {
+    simple: '{{rate}} fee on {{value}}',
+    civil: 'Civil case over {{value}}',
+    settlementCheck: 'Settlement, value {{value}}',
+    dated: '{{kind}} of {{date}}',
+  },
   search: 'Search by title or amount',
   matchCount_one: '1 match',
   matchCount_other: '{{count}} matches',
