@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionTitle } from '../../components/SectionTitle';
 import type { CivilCalculation } from '../../utils/fees/civil/civilInput';
 import { describeAllocation } from '../../utils/sharing/allocationDescription';
 import { AnswerCard } from './AnswerCard';
@@ -21,6 +22,7 @@ export function AllocationView({ calculation, isDraft }: Props): ReactElement {
       <AnswerCard allocation={allocation}>
         {isDraft && allocation.outcomes && <SettlementCheckRow calculation={calculation} />}
       </AnswerCard>
+      {allocation.stages.length > 0 && <SectionTitle title={t('allocation.step.title')} />}
       {allocation.stages.map(stage => (
         <StageCard
           key={stage.id}

@@ -77,7 +77,7 @@ test.each([
 test('a case with three stages shows the steps on request', async () => {
   await openAllocation({ instances: [FIRST, APPEAL, { level: 'revision', ending: 'judgment' }] });
   expect(screen.queryByText('Gerichtskosten')).toBeNull();
-  await press('Ausgleichung, § 106 ZPO');
+  await press('Rechenweg');
   expect(getStage('instance2').getByLabelText('Insgesamt, 1.415,00 €')).toBeOnTheScreen();
 });
 
@@ -201,5 +201,28 @@ describe('settlement check', () => {
   test('is not offered without an instance', async () => {
     await openAllocation({ outOfCourt: {}, instances: [] });
     expect(screen.queryByRole('button', { name: matchName('Vergleich prüfen') })).toBeNull();
+  });
+});
+
+describe('saved calculation', () => {
+  async function openSavedAllocation() {
+    await openBreakdown({ instances: [{ ...FIRST, costRule: createQuotaRule(1, 3) }] });
+    await press('Speichern');
+    await fill('Titel oder Aktenzeichen', '12/27');
+    await press('Speichern');
+    await press('Zurück');
+    await openTab('Saved');
+    await press('12/27');
+    await press('Kostenverteilung', 'tab');
+  }
+
+  test('shows its cost rule', async () => {
+    await openSavedAllocation();
+    expect(screen.getByText('Kläger (Mandant) 1/3, Beklagter (Gegner) 2/3.')).toBeOnTheScreen();
+  });
+
+  test.each(['Kostenregel', 'Vergleich prüfen'])('has no button "%s"', async name => {
+    await openSavedAllocation();
+    expect(screen.queryByRole('button', { name: matchName(name) })).toBeNull();
   });
 });

@@ -27,14 +27,13 @@ export function StageCard({ stage, isDraft, isCollapsible }: Props): ReactElemen
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const ruleTitle = t('allocation.rule.title');
-  const stepsTitle = t('allocation.step.title');
   const steps = stage.steps.map(step => <StepRows key={step.title} step={step} />);
   return (
     <>
       <Card testID={`allocation-${stage.id}`}>
         <CardHeader
           title={stage.title}
-          action={<HelpButton helpId="costOrder" subject={stepsTitle} />}
+          action={<HelpButton helpId="costOrder" subject={t('allocation.step.title')} />}
         />
         <View style={styles.rule}>
           {isDraft ? (
@@ -52,7 +51,7 @@ export function StageCard({ stage, isDraft, isCollapsible }: Props): ReactElemen
           </Text>
         </View>
         {isCollapsible ? (
-          <Disclosure label={stepsTitle} setCount={0}>
+          <Disclosure label={t('allocation.step.showSteps')} setCount={0}>
             {steps}
           </Disclosure>
         ) : (

@@ -3,6 +3,7 @@ import { allocateCosts } from '../fees/allocation/allocateCosts';
 import { compareOutcomes } from '../fees/allocation/compareOutcomes';
 import type { CostAllocation, StageAllocation } from '../fees/allocation/costAllocation';
 import type { CivilCalculation, CivilInput } from '../fees/civil/civilInput';
+import { getExtraValueCents } from '../fees/civil/procedureFacts';
 import { formatCents } from '../money/formatting';
 import { describeCostRule, explainCostRule, getCostRuleLabel, listSides } from './allocationLabels';
 import {
@@ -75,6 +76,9 @@ function describeOutcomes(calculation: CivilCalculation, t: TFunction): Allocati
   if (!outcomes) {
     return null;
   }
+  const hasExtraValue = calculation.input.instances
+    .slice(-1)
+    .some(last => getExtraValueCents(last) > 0);
   const rule = describeCostRule(calculation.input, outcomes.settlementCostRule, t);
   return {
     title: t('allocation.outcome.title'),
@@ -83,7 +87,10 @@ function describeOutcomes(calculation: CivilCalculation, t: TFunction): Allocati
       { label: t('allocation.outcome.lost'), amountCents: outcomes.lostBurdenCents },
       { label: t('allocation.outcome.settled'), amountCents: outcomes.settledBurdenCents },
     ],
-    remarks: [t('allocation.outcome.assumption', { rule })],
+    remarks: [
+      t('allocation.outcome.assumption', { rule }),
+      ...(hasExtraValue ? [t('allocation.outcome.withoutExtraValue')] : []),
+    ],
   };
 }
 

@@ -180,7 +180,8 @@ function describeLawyerStep(
       { label: t('allocation.step.total'), amountCents: totalCents },
       describeShare(input, stage, debtor, shareCents[debtor], t),
       { label: t('allocation.step.ownCosts'), amountCents: 0 - recoverableCents[debtor] },
-      describeBalance(input, balanceCents, t),
+      // Without a court balance, this row would only repeat the balance of the stage.
+      ...(stage.courtCosts.balanceCents === 0 ? [] : [describeBalance(input, balanceCents, t)]),
     ],
     remarks: isFirstStage && input.outOfCourt ? [t('allocation.remark.businessFee')] : [],
   };

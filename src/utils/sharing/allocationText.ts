@@ -19,7 +19,7 @@ function formatStep({ title, rows, remarks }: AllocationStep): Paragraph {
 function formatStage(stage: StageDescription, t: TFunction): Paragraph[] {
   return [
     [
-      formatHeading(`${t('allocation.step.textTitle')} · ${stage.title}`),
+      formatHeading(`${t('allocation.step.title')} · ${stage.title}`),
       `${t('allocation.rule.title')}: ${stage.ruleExplanation}`,
     ],
     ...stage.steps.map(formatStep),

@@ -60,9 +60,9 @@ Belastung je nach Ausgang
 - Gewonnen: 0,00 €
 - Verloren: 4.776,00 €
 - Vergleich: 2.880,88 €
-Nur Kosten, ohne Hauptforderung. Vergleich über den Streitwert: Kosten gegeneinander aufgehoben.
+Nur Kosten, ohne Hauptforderung. Beim Vergleich: Kosten gegeneinander aufgehoben.
 
-AUSGLEICHUNG · 1. INSTANZ
+AUSGLEICHUNG NACH § 106 ZPO · 1. INSTANZ
 Kostenregel: Kläger (Mandant) 1/3, Beklagter (Gegner) 2/3.
 
 Gerichtskosten
@@ -70,7 +70,7 @@ Gerichtskosten
 - Anteil Kläger (Mandant, 1/3): 283,00 €
 - Anteil Beklagter (Gegner, 2/3): 566,00 €
 - Vorschuss Kläger (Mandant): 849,00 €
-- Überschuss (Vorschuss über dem eigenen Anteil): 566,00 €
+- Überschuss (über dem eigenen Anteil): 566,00 €
 - Beklagter erstattet (auf seinen Anteil verrechnet): 566,00 €
 
 Anwaltskosten
@@ -87,7 +87,7 @@ Ergebnis
 
 Beklagter erstattet (Gegner an Mandanten): 1.220,50 €
 
-ABRECHNUNG FÜR DEN MANDANTEN
+ZAHLUNGEN DES MANDANTEN
 - Eigener Anwalt im Verfahren: 1.963,50 €
 - Vorschüsse an das Gericht: 849,00 €
 - Erstattung vom Gegner: −1.220,50 €

@@ -77,7 +77,21 @@ export const allocationScenes: Scene[] = [
     parameters: PRO,
     async arrange(app) {
       await openAllocation(app, LARGEST_CASE);
-      await app.find('button', app.t('allocation.step.title')).nth(1).click();
+      await app.find('button', app.t('allocation.step.showSteps')).nth(1).click();
+      await app.page.getByTestId('result-headline').last().scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'allocation-read-only',
+    async arrange(app) {
+      await openBreakdown(app, { instances: [{ ...FIRST, costRule: ONE_THIRD }] });
+      await app.press(app.t('saved.save'));
+      await app.fill(app.t('saved.titleLabel'), '12/27');
+      await app.press(app.t('saved.save'));
+      await app.press(app.t('common.back'));
+      await app.openTab('Saved');
+      await app.press('12/27');
+      await app.press(app.t('allocation.view.allocation'), 'tab');
     },
   },
   { name: 'allocation-rule-default', arrange: app => openRuleSheet(app) },

@@ -21,10 +21,10 @@ export const allocation = {
     title: 'Belastung des Mandanten',
     description: 'Was bleibt, wenn alle Zahlungen geleistet sind',
     riskTitle: 'Kostenrisiko des Mandanten',
-    riskDescription: 'Wenn die Kostenentscheidung voll gegen ihn ausfällt',
+    riskDescription: 'Wenn er alle Kosten tragen muss',
     riskAfterDamages:
-      'Wenn die Kostenentscheidung voll gegen ihn ausfällt, abzüglich der zugesprochenen Geschäftsgebühr',
-    termsTitle: 'Abrechnung für den Mandanten',
+      'Wenn er alle Kosten tragen muss, abzüglich der zugesprochenen Geschäftsgebühr',
+    termsTitle: 'Zahlungen des Mandanten',
   },
   advance: {
     title: 'Jetzt fällig',
@@ -38,7 +38,8 @@ export const allocation = {
     won: 'Gewonnen',
     lost: 'Verloren',
     settled: 'Vergleich',
-    assumption: 'Nur Kosten, ohne Hauptforderung. Vergleich über den Streitwert: {{rule}}.',
+    withoutExtraValue: 'Der Mehrwert bleibt hier außer Betracht.',
+    assumption: 'Nur Kosten, ohne Hauptforderung. Beim Vergleich: {{rule}}.',
   },
   settlementCheck: 'Vergleich prüfen',
   settlementCheckDescription: 'Lohnt sich das Angebot?',
@@ -75,8 +76,8 @@ export const allocation = {
     shareMissing: 'Ohne gültige Quote bleibt es bei der bisherigen Kostenregel.',
   },
   step: {
-    title: 'Ausgleichung, § 106 ZPO',
-    textTitle: 'Ausgleichung',
+    title: 'Ausgleichung nach § 106 ZPO',
+    showSteps: 'Rechenweg',
     courtCosts: 'Gerichtskosten',
     lawyerCosts: 'Anwaltskosten',
     result: 'Ergebnis',
@@ -85,7 +86,7 @@ export const allocation = {
     advance: 'Vorschuss {{role}}',
     withOutlays: 'mit Auslagen',
     surplus: 'Überschuss',
-    surplusDescription: 'Vorschuss über dem eigenen Anteil',
+    surplusDescription: 'über dem eigenen Anteil',
     appliedDescription: 'auf seinen Anteil verrechnet',
     refund: 'Gericht zahlt zurück',
     refundRecipient: {

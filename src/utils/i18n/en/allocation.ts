@@ -23,10 +23,9 @@ export const allocation: typeof german = {
     title: 'The client’s burden',
     description: 'What remains once everyone has paid',
     riskTitle: 'The client’s cost risk',
-    riskDescription: 'If the cost decision goes wholly against the client',
-    riskAfterDamages:
-      'If the cost decision goes wholly against the client, less the business fee awarded',
-    termsTitle: 'The client’s account',
+    riskDescription: 'If the client has to bear all costs',
+    riskAfterDamages: 'If the client has to bear all costs, less the business fee awarded',
+    termsTitle: 'The client’s payments',
   },
   advance: {
     title: 'Due now',
@@ -40,8 +39,8 @@ export const allocation: typeof german = {
     won: 'Won',
     lost: 'Lost',
     settled: 'Settled',
-    assumption:
-      'Costs only, without the claim itself. Settlement of the value in dispute: {{rule}}.',
+    withoutExtraValue: 'The additional value is left out here.',
+    assumption: 'Costs only, without the claim itself. If settled: {{rule}}.',
   },
   settlementCheck: 'Check a settlement',
   settlementCheckDescription: 'Is the offer worth taking?',
@@ -78,8 +77,8 @@ export const allocation: typeof german = {
     shareMissing: 'Without a valid share, the current cost rule stays.',
   },
   step: {
-    title: 'Equalisation, § 106 ZPO',
-    textTitle: 'Equalisation',
+    title: 'Equalisation under § 106 ZPO',
+    showSteps: 'Steps',
     courtCosts: 'Court costs',
     lawyerCosts: 'Lawyers’ costs',
     result: 'Result',
@@ -88,7 +87,7 @@ export const allocation: typeof german = {
     advance: '{{role}}’s advance',
     withOutlays: 'with outlays',
     surplus: 'Surplus',
-    surplusDescription: 'Advance above the payer’s share',
+    surplusDescription: 'above the payer’s share',
     appliedDescription: 'applied to that side’s share',
     refund: 'Court refunds',
     refundRecipient: {
