@@ -40,7 +40,7 @@ export type FakeBilling = Billing & {
   approvePendingPurchase(): void;
   refundPurchase(): void;
   getAccountState(): FakeAccountState;
-  setAccountState(accountState: FakeAccountState): void;
+  setAccountState(changes: Partial<FakeAccountState>): void;
   /**
    * Emits the change event, as every change of the account does. Call it after moving a fake
    * clock, so that the app checks the trial immediately.

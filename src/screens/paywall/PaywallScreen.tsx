@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ProBadge } from '../../components/ProBadge';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useIsCramped } from '../../components/useIsCramped';
 import { useEntitlement } from '../../context/storeHooks';
 import { createThemedStyles } from '../../context/theme/theme';
 import { SIZES, SPACING } from '../../context/theme/tokens';
@@ -17,6 +16,8 @@ import { useProduct } from './useProduct';
 import { useStoreAction } from './useStoreAction';
 
 const MAXIMUM_HEADLINE_SCALE = 1.3;
+/** In dp at font scale 1. Below it, docked controls with a notice could exceed the screen. */
+const MINIMUM_HEIGHT_FOR_DOCKING = 560;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
@@ -24,8 +25,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const isOwned = useEntitlement(state => state.status === 'pro');
   const product = useProduct();
   const storeAction = useStoreAction();
-  // At a large font scale, docked controls would fill the screen, so they scroll with the list.
-  const isCramped = useIsCramped();
+  const { height, fontScale } = useWindowDimensions();
+  const shouldDockControls = height / fontScale >= MINIMUM_HEIGHT_FOR_DOCKING;
   useCloseOnUnlock();
 
   const controls = (
@@ -39,7 +40,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
         </View>
       }
-      footer={!isCramped && <View style={styles.footer}>{controls}</View>}
+      footer={shouldDockControls && <View style={styles.footer}>{controls}</View>}
     >
       <View style={styles.introduction}>
         <Text role="heading" variant="display" maxFontSizeMultiplier={MAXIMUM_HEADLINE_SCALE}>
@@ -48,7 +49,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <Text color="textMuted">{t(isOwned ? 'paywall.ownedTagline' : 'paywall.tagline')}</Text>
       </View>
       <BenefitList tappedFeature={route.params.feature} />
-      {isCramped && controls}
+      {!shouldDockControls && controls}
     </Screen>
   );
 }

@@ -54,7 +54,7 @@ export const paywall = {
     },
     timeout: {
       title: 'Der Store antwortet nicht',
-      message: 'Kommt ein Kauf noch zustande, wird PRO von selbst freigeschaltet.',
+      message: 'Ein bereits bezahlter Kauf geht dadurch nicht verloren.',
     },
     failed: {
       title: 'Die Anfrage ist fehlgeschlagen',

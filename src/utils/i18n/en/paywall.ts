@@ -26,7 +26,7 @@ export const paywall: typeof german = {
   purchase: 'Unlock permanently',
   restore: 'Restore purchase',
   trialTerms:
-    'The trial is free and ends by itself after {{dayCount}} days. PRO functions are then locked; saved calculations stay readable.',
+    'The trial is free and ends by itself after {{dayCount}} days. After that the PRO functions are locked; your saved calculations stay readable.',
   trialStarted: 'Your trial has started',
   unlocked: 'PRO is unlocked',
   trialDaysLeft: 'Trial: {{dayCount}} days left',
@@ -55,7 +55,7 @@ export const paywall: typeof german = {
     },
     timeout: {
       title: 'The store is not responding',
-      message: 'If a purchase still goes through, PRO unlocks by itself.',
+      message: 'A purchase that you have already paid for is not lost.',
     },
     failed: {
       title: 'The request failed',

@@ -19,10 +19,10 @@ export const settings: typeof german = {
     },
   },
   defaults: 'Defaults for calculations',
-  currentLaw: 'Always the current law',
+  currentLaw: 'Always current',
   vat: {
     label: 'VAT',
-    hint: 'Saved calculations keep their fee law and VAT rate.',
+    hint: 'Saved calculations keep the fee law and the VAT rate that they were saved with.',
     other: 'Other',
     sheetTitle: 'Other VAT rate',
     field: 'VAT rate',
