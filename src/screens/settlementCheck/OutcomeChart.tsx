@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Rect, Text as SvgText } from 'react-native-svg';
@@ -13,6 +13,11 @@ const LINE_WIDTH = 2.5;
 const MARKER_RADIUS = 5.5;
 /** A larger label would cover more than half of the plot at 320 dp. */
 const MAXIMUM_LABEL_SCALE = 1.3;
+
+// A slider moves only some of the shapes.
+const Area = memo(Rect);
+const Label = memo(SvgText);
+const MemoizedLine = memo(Line);
 
 type Props = { comparison: SettlementComparison; winProbabilityPercent: number };
 
@@ -43,14 +48,14 @@ export function OutcomeChart({ comparison, winProbabilityPercent }: Props): Reac
     >
       {width > 0 && (
         <Svg width={width} height={layout.height}>
-          <Rect
+          <Area
             x={plot.left}
             y={plot.top}
             width={layout.settlementAreaRight - plot.left}
             height={plot.bottom - plot.top}
             fill={colors.successContainer}
           />
-          <Line
+          <MemoizedLine
             x1={zeroLine.left}
             x2={zeroLine.right}
             y1={zeroLine.y}
@@ -58,8 +63,8 @@ export function OutcomeChart({ comparison, winProbabilityPercent }: Props): Reac
             stroke={colors.divider}
             strokeWidth={SIZES.border}
           />
-          <Line {...line} y1={settlementY} y2={settlementY} stroke={colors.success} />
-          <Line {...line} y1={layout.lostY} y2={layout.wonY} stroke={colors.primary} />
+          <MemoizedLine {...line} y1={settlementY} y2={settlementY} stroke={colors.success} />
+          <MemoizedLine {...line} y1={layout.lostY} y2={layout.wonY} stroke={colors.primary} />
           <Circle
             cx={marker.x}
             cy={marker.y}
@@ -68,19 +73,19 @@ export function OutcomeChart({ comparison, winProbabilityPercent }: Props): Reac
             stroke={colors.surface}
             strokeWidth={SIZES.focusBorder}
           />
-          <SvgText {...layout.settlementLabel} {...lineText} fill={colors.success}>
+          <Label {...layout.settlementLabel} {...lineText} fill={colors.success}>
             {t('settlementCheck.settlement')}
-          </SvgText>
-          <SvgText {...layout.judgmentLabel} {...lineText} fill={colors.primary}>
+          </Label>
+          <Label {...layout.judgmentLabel} {...lineText} fill={colors.primary}>
             {t('settlementCheck.judgment')}
-          </SvgText>
-          <SvgText {...layout.zeroLabel} {...axisText}>
+          </Label>
+          <Label {...layout.zeroLabel} {...axisText}>
             {formatCompactCents(0)}
-          </SvgText>
+          </Label>
           {layout.ticks.map(({ percent, ...position }) => (
-            <SvgText key={position.textAnchor} {...position} {...axisText}>
+            <Label key={position.textAnchor} {...position} {...axisText}>
               {formatPercent(percent)}
-            </SvgText>
+            </Label>
           ))}
         </Svg>
       )}

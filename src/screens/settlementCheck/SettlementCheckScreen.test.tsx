@@ -133,6 +133,18 @@ test('keeps the entries across a restart', async () => {
   expect(getField('Angebot')).toHaveDisplayValue('7.000');
 });
 
+test('shows a saved check with its result and its inputs as text', async () => {
+  await enterCheck('7000');
+  await press('Speichern');
+  await fill('Titel oder Aktenzeichen', 'Angebot im Termin');
+  await press('Speichern');
+  await press('Zurück');
+  await openTab('Saved');
+  await press('Angebot im Termin');
+  expect(getHeadline()).toHaveTextContent('Vergleich günstiger');
+  expect(screen.getByLabelText('Angebot, 7.000,00 €')).toBeOnTheScreen();
+});
+
 test('does not open without PRO', async () => {
   await openCheck({ account: 'free' });
   expect(screen.queryByLabelText('Angebot')).toBeNull();

@@ -64,6 +64,19 @@ const scenes: Omit<Scene, 'parameters'>[] = [
       await app.fill(app.t('settlementCheck.claim'), '20000');
     },
   },
+  {
+    name: 'settlement-check-saved',
+    async arrange(app) {
+      await openFromCase(app);
+      await app.fill(app.t('settlementCheck.offer'), '30000');
+      await app.press(app.t('saved.save'));
+      await app.fill(app.t('saved.titleLabel'), 'Werklohn 14/27');
+      await app.press(app.t('saved.save'));
+      await app.press(app.t('common.back'));
+      await app.openTab('Saved');
+      await app.press('Werklohn 14/27');
+    },
+  },
   { name: 'settlement-check-choice', arrange: openChoice },
   { name: 'settlement-check-case', arrange: openFromCase },
   {
