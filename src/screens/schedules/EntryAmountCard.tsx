@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ResultCard } from '../../components/ResultCard';
 import { type ResultFigure, ResultFigures } from '../../components/ResultFigures';
 import { Text } from '../../components/Text';
+import { getFullFeeCents } from '../../utils/law/feeTables';
 import { formatCents } from '../../utils/money/formatting';
 import { describeScheduleAmount } from '../../utils/schedules/describeScheduleAmount';
 import { createEntryLine, getRegularTable } from '../../utils/schedules/entryFees';
@@ -19,25 +20,24 @@ function createCardContent(
   t: TFunction,
 ): CardContent {
   const { amount } = entry;
-  // Tiers are too many for this card; the comparison of versions lists them.
-  const amountFigures = amount.kind === 'tiers' ? [] : listAmountFigures(entry, t);
-  const feeFigures = valueCents === null ? [] : listFeeFigures(entry, valueCents, t);
-  if (amount.kind === 'rate' && valueCents !== null) {
-    const line = createEntryLine(entry, amount.rateThousandths, valueCents);
+  const figures = [...listFeeFigures(entry, valueCents, t), ...listAmountFigures(entry, t)];
+  if (amount.kind !== 'rate' || valueCents === null) {
     return {
-      caption: joinParts([
-        describeLine(line, t).detail,
-        t(`report.table.${getRegularTable(entry)}`),
-      ]),
-      headline: formatCents(line.amountCents),
-      // The first fee is the headline.
-      figures: [...feeFigures.slice(1), ...amountFigures],
+      caption: t(`schedules.kind.${amount.kind}`),
+      headline: describeScheduleAmount(entry, t),
+      figures,
     };
   }
+  const line = createEntryLine(entry, amount.rateThousandths, valueCents);
+  const fullFee = {
+    label: t('schedules.figure.fullFee'),
+    amountCents: getFullFeeCents(getRegularTable(entry), entry.lawVersion, valueCents),
+  };
   return {
-    caption: t(`schedules.kind.${amount.kind}`),
-    headline: describeScheduleAmount(entry, t),
-    figures: [...feeFigures, ...amountFigures],
+    caption: joinParts([describeLine(line, t).detail, t(`report.table.${getRegularTable(entry)}`)]),
+    headline: formatCents(line.amountCents),
+    // The first figure has become the headline; replacing it keeps the card's height while typing.
+    figures: [fullFee, ...figures.slice(1)],
   };
 }
 

@@ -40,7 +40,7 @@ export function EntryDetails({ schedule, text, lawVersion }: Props): ReactElemen
 
   return (
     <>
-      <Text role="heading" variant="heading" accessibilityLanguage="de">
+      <Text role="heading" variant="subheading" accessibilityLanguage="de">
         {text.title}
       </Text>
       <Text accessibilityLanguage="de">{text.summary}</Text>

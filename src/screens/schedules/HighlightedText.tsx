@@ -12,7 +12,7 @@ export function HighlightedText({ text, query, ...textProps }: Props): ReactElem
     <Text {...textProps}>
       {splitAtMatches(text, query).map((segment, index) =>
         segment.isMatch ? (
-          <Text key={index} variant={textProps.variant} style={styles.match}>
+          <Text key={index} variant={textProps.variant} color="pro" style={styles.match}>
             {segment.text}
           </Text>
         ) : (

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { createAmountRange } from '../fees/amountRange';
+import type { FeeTable } from '../law/feeTables';
 import { LAW_VERSIONS, type LawVersion } from '../law/lawVersions';
 import type { Schedule } from '../law/scheduleAmount';
 import { formatCents, formatRate } from '../money/formatting';
@@ -7,7 +8,8 @@ import { describeScheduleAmount } from './describeScheduleAmount';
 import { createEntryLine, hasLegalAidFee, listEntryRates } from './entryFees';
 import { findScheduleEntry, type ScheduleEntry } from './scheduleEntries';
 
-export type AmountFigure = { label: string; amountCents: number };
+/** `amountCents` is null for a fee that lacks its value. */
+export type AmountFigure = { label: string; amountCents: number | null };
 type OptionalFigure = { label: string; amountCents: number | undefined };
 
 function listOptionalFigures(entry: ScheduleEntry, t: TFunction): OptionalFigure[] {
@@ -56,19 +58,29 @@ export function listAmountFigures(entry: ScheduleEntry, t: TFunction): AmountFig
 /** The fee at each rate of the entry, each followed by its § 49 fee where that applies. */
 export function listFeeFigures(
   entry: ScheduleEntry,
-  valueCents: number,
+  valueCents: number | null,
   t: TFunction,
 ): AmountFigure[] {
+  function calculateCents(rateThousandths: number, table?: FeeTable): number | null {
+    return valueCents === null
+      ? null
+      : createEntryLine(entry, rateThousandths, valueCents, table).amountCents;
+  }
+
   return listEntryRates(entry).flatMap(rate => {
     const fee = {
       label: t('schedules.figure.fee', { rate: formatRate(rate) }),
-      amountCents: createEntryLine(entry, rate, valueCents).amountCents,
+      amountCents: calculateCents(rate),
     };
-    if (!hasLegalAidFee(entry)) {
-      return [fee];
-    }
-    const { amountCents } = createEntryLine(entry, rate, valueCents, 'legalAid');
-    return [fee, { label: t('schedules.figure.legalAidFee'), amountCents }];
+    return hasLegalAidFee(entry)
+      ? [
+          fee,
+          {
+            label: t('schedules.figure.legalAidFee'),
+            amountCents: calculateCents(rate, 'legalAid'),
+          },
+        ]
+      : [fee];
   });
 }
 
