@@ -27,7 +27,11 @@ export function CriminalResult({
       <Text variant="caption" color="textMuted">
         {note}
       </Text>
-      <ReportLines calculation={calculation} report={report} totalLabel={t('criminal.total')} />
+      <ReportLines
+        calculation={calculation}
+        report={report}
+        totalLabel={t('criminal.grandTotal')}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { fill, getField, openTab, press, renderApp, restartApp } from '../../../test/renderApp';
 
 // Expected totals follow VV Teil 4 and 5 as of 2025-06-01, with 19 % VAT. The initial form bills
@@ -28,6 +29,16 @@ async function selectLawVersion2021() {
   await press('Gebührenrecht');
   await press('Ab 01/2021', 'radio');
 }
+
+test('is locked when the app resumes after the trial has ended', async () => {
+  const { clock } = await renderApp({ account: 'trial' });
+  await openTab('Criminal');
+  clock.advanceDays(8);
+  await act(async () => {
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
+  });
+  expect(screen.getByRole('button', { name: 'PRO freischalten' })).toBeOnTheScreen();
+});
 
 describe('case and stages', () => {
   test('shows a total without any input', async () => {

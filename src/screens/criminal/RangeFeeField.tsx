@@ -10,7 +10,6 @@ import {
   setAmount,
 } from '../../utils/forms/criminal/typedAmounts';
 import { createFieldText } from '../../utils/forms/fieldText';
-import type { HelpId } from '../../utils/help/helpIds';
 import { formatAmountText, formatCompactCents } from '../../utils/money/formatting';
 
 type Props = {
@@ -20,7 +19,6 @@ type Props = {
   dayNumber?: number;
   label: string;
   description?: string;
-  helpId?: HelpId;
 };
 
 /** An amount within a fee's range. While it is empty, its placeholder is the amount billed. */

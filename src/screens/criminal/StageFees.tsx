@@ -4,17 +4,9 @@ import { Disclosure } from '../../components/Disclosure';
 import type { Calculator } from '../../context/useCalculator';
 import type { RangeFee } from '../../utils/fees/criminal/rangeFees';
 import { listTypedDayNumbers, listTypedKeys } from '../../utils/forms/criminal/typedAmounts';
-import type { HelpId } from '../../utils/help/helpIds';
 import { formatReference, joinParts } from '../../utils/sharing/lineDescription';
 import { DayFeesRow } from './DayFeesRow';
 import { RangeFeeField } from './RangeFeeField';
-
-const HELP_ID_BY_FEE: Record<RangeFee['lineType'], HelpId> = {
-  basicFee: 'basicFee',
-  defenceProceedingsFee: 'defenceProceedingsFee',
-  trialDayFee: 'trialDayFee',
-  nonTrialHearingFee: 'nonTrialHearing',
-};
 
 type Props = {
   calculator: Calculator<'criminal'>;
@@ -43,7 +35,6 @@ export function StageFees({ calculator, fees, stageTotalCents }: Props): ReactEl
             formatReference('VV', fee.code),
             fee.quantity > 1 && t(isPerDay ? 'criminal.perDay' : 'criminal.perThreeHearings'),
           ])}
-          helpId={HELP_ID_BY_FEE[fee.lineType]}
         />
         {hasDayRow && (
           <DayFeesRow calculator={calculator} fee={fee} stageTotalCents={stageTotalCents} />

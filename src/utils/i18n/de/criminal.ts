@@ -1,6 +1,7 @@
 export const criminal = {
   title: 'Strafrecht',
   total: 'Verteidigervergütung',
+  grandTotal: 'Gesamtvergütung',
   checkSections: 'Bitte prüfen Sie: {{sections}}',
   procedureType: 'Verfahren',
   procedure: {

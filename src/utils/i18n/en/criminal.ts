@@ -3,6 +3,7 @@ import type { criminal as german } from '../de/criminal';
 export const criminal: typeof german = {
   title: 'Defence',
   total: 'Counsel’s fees',
+  grandTotal: 'Total fees',
   checkSections: 'Please check: {{sections}}',
   procedureType: 'Procedure',
   procedure: {
