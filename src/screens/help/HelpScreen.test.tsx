@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { fill, getField, press, renderApp } from '../../../test/renderApp';
+import { act, screen } from '@testing-library/react-native';
+import { fill, getField, openTab, press, renderApp } from '../../../test/renderApp';
 
 const queryHeading = (name: string | RegExp) => screen.queryByRole('heading', { name });
 
@@ -89,7 +89,7 @@ describe('an article on a PRO function', () => {
     expect(screen.getAllByRole('heading').map(heading => heading.props.children)).toEqual([
       'Hilfe',
       'Arbeitsgericht',
-      'Dieser Artikel gehört zu PRO',
+      'Weiterlesen mit PRO',
     ]);
   });
 
@@ -103,4 +103,20 @@ describe('an article on a PRO function', () => {
     await openLabourCourtArticle('pro');
     expect(queryHeading('Beispiel')).toBeOnTheScreen();
   });
+});
+
+test('a line keeps its computation above the offer after the trial ends', async () => {
+  const { clock } = await renderApp({ account: 'trial' });
+  await openTab('Criminal');
+  await press('Aufstellung');
+  await press('VV 4100');
+  clock.advanceDays(8);
+  // The trial is checked once a minute.
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(screen.getAllByRole('heading').map(heading => heading.props.children)).toEqual([
+    'Hilfe',
+    'So entsteht der Betrag',
+    'Grundgebühr',
+    'Weiterlesen mit PRO',
+  ]);
 });

@@ -14,13 +14,13 @@ import { useArticleLink } from './useArticleLink';
 
 type Props = { helpId: HelpId; query: string };
 
-/** An article's title above its topic and the first keyword or provision that matches. */
+/** An article's title and topic. Unless the title matches, adds a keyword or provision that does. */
 export function SearchResultRow({ helpId, query }: Props): ReactElement {
   const { t } = useTranslation();
   const { article, isLocked, openArticle } = useArticleLink(helpId);
-  const matchingTerm = [...article.keywords, ...article.provisions].find(term =>
-    containsMatch(term, query),
-  );
+  const matchingTerm =
+    !containsMatch(article.title, query) &&
+    [...article.keywords, ...article.provisions].find(term => containsMatch(term, query));
   const description = joinParts([t(`help.topic.${getHelpTopic(helpId)}`), matchingTerm]);
   return (
     <Touchable

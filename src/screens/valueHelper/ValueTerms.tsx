@@ -19,13 +19,18 @@ function describeTerm(term: ValueTerm, t: TFunction): string | undefined {
 /** The summands of a value, then the value with its provision. */
 export function ValueTerms({ value }: { value: DisputeValue }): ReactElement {
   const { t } = useTranslation();
+  const hasCounterclaim = value.terms.some(term => term.type === 'counterclaim');
   return (
     <>
       <Card>
         {value.terms.map((term, index) => (
           <AmountRow
             key={index}
-            label={t(`valueHelper.term.${term.type}`)}
+            label={t(
+              `valueHelper.term.${
+                hasCounterclaim && term.type === 'claim' ? 'mainClaim' : term.type
+              }`,
+            )}
             description={describeTerm(term, t)}
             amountCents={term.isCounted ? term.amountCents : null}
           />

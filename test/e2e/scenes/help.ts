@@ -48,6 +48,15 @@ export const helpScenes: Scene[] = [
     name: 'help-line-allowance',
     arrange: app => openSimpleLine(app, '12500', app.t('simple.allowance')),
   },
+  {
+    name: 'help-line-range',
+    parameters: { account: 'pro' },
+    async arrange(app) {
+      await app.openTab('Criminal');
+      await app.press(app.t('report.open'));
+      await app.press('VV 4100');
+    },
+  },
   { name: 'help-article-locked', arrange: app => openArticle(app, 'remittal') },
   {
     name: 'help-article-pro',

@@ -24,7 +24,7 @@ export const help = {
   exampleBasis: 'Soweit nicht anders angegeben, gilt das Gebührenrecht ab 01.06.2025.',
   provisions: 'Vorschriften',
   related: 'Siehe auch',
-  lockedTitle: 'Dieser Artikel gehört zu PRO',
+  lockedTitle: 'Weiterlesen mit PRO',
   lockedMessage:
-    'Mit PRO lesen Sie die Erläuterung, ein durchgerechnetes Beispiel und die Vorschriften dazu.',
+    'Dieser Artikel erläutert eine PRO-Funktion, mit einem durchgerechneten Beispiel und den Vorschriften.',
 };

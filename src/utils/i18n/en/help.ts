@@ -18,7 +18,7 @@ export const help: typeof german = {
     procedures: 'Other procedures and invoicing',
     app: 'The app',
   },
-  computation: 'How the amount arises',
+  computation: 'How it is calculated',
   amount: 'Amount',
   scheduleEntry: 'Look up {{reference}}',
   details: 'In detail',
@@ -26,6 +26,6 @@ export const help: typeof german = {
   exampleBasis: 'Unless stated otherwise, the fee law from 01.06.2025 applies.',
   provisions: 'Provisions',
   related: 'See also',
-  lockedTitle: 'This article is part of PRO',
-  lockedMessage: 'With PRO you can read the explanation, a worked example and the provisions.',
+  lockedTitle: 'Read on with PRO',
+  lockedMessage: 'This article explains a PRO function, with a worked example and the provisions.',
 };

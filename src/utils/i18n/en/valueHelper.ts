@@ -2,7 +2,7 @@ import type { valueHelper as german } from '../de/valueHelper';
 
 export const valueHelper: typeof german = {
   title: 'Work out the value',
-  matterLabel: 'What is the matter?',
+  matterLabel: 'Type of matter',
   matter: {
     eviction: 'Eviction',
     rentIncrease: 'Rent increase',
@@ -29,7 +29,7 @@ export const valueHelper: typeof german = {
     dismissal: 'Monthly gross pay',
     recurringPayments: 'Monthly amount',
   },
-  rentHint: 'Service charges only if they are a flat rate that is never settled',
+  rentHint: 'Service charges count only as a flat rate without an annual statement',
   monthCount: 'Months in dispute',
   monthCountHint: 'Only needed if the disputed period is shorter',
   optional: 'Optional',
@@ -51,6 +51,7 @@ export const valueHelper: typeof german = {
     months: 'Monthly amounts',
     arrears: 'Arrears',
     claim: 'Claim',
+    mainClaim: 'Main claim',
     counterclaim: 'Counterclaim',
   },
   notCounted: '{{amount}} does not count',
