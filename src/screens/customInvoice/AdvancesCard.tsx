@@ -8,6 +8,7 @@ import { selectErrors } from '../../utils/forms/formResult';
 import { AddEntryRow } from './AddEntryRow';
 import type { EntryCardProps } from './editorProps';
 import { EntryRow } from './EntryRow';
+import { describeFirstError } from './errorText';
 
 export function AdvancesCard({ calculator, onOpen }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
@@ -32,8 +33,10 @@ export function AdvancesCard({ calculator, onOpen }: EntryCardProps): ReactEleme
             badge={t('customInvoice.advance.received')}
             title={description.trim() || t('customInvoice.advance.title')}
             amountCents={errors.amountCents ? null : findFieldValue('amount', amount)}
-            errors={errors}
-            onPress={() => onOpen({ list: 'advances', index })}
+            errorText={describeFirstError(errors, t)}
+            list="advances"
+            index={index}
+            onOpen={onOpen}
           />
         );
       })}

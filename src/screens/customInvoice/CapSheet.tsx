@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FieldMessage } from '../../components/FieldMessage';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../context/theme/tokens';
 import {
   listUncappedItems,
   removeEntry,
@@ -46,7 +48,7 @@ export function CapSheet({
       onRemove={() => updateForm({ caps: removeEntry(form.caps, index) })}
       onClose={onClose}
     >
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.message}>
         {t('customInvoice.cap.message')}
       </Text>
       <FieldMessage error={errors[`caps.${index}.itemIndexes`]} />
@@ -64,3 +66,7 @@ export function CapSheet({
     </EntrySheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.small },
+});

@@ -38,15 +38,17 @@ export function CustomInvoiceResult({
     : [netFigure, { label: t('report.line.vat'), amountCents: invoice.vatCents }];
 
   function renderLine(line: CostLine, index: number): ReactElement {
-    return (
-      <CostLineRow
-        key={index}
-        {...describeLine(line, t)}
-        amountCents={line.amountCents}
-        // The titles of the schedule need the full width.
-        hasLongAmounts
-        onPress={() => navigation.navigate('Help', { helpId: line.helpId, line })}
-      />
+    const { reference, label, detail } = describeLine(line, t);
+    const rowProps = {
+      label,
+      amountCents: line.amountCents,
+      onPress: () => navigation.navigate('Help', { helpId: line.helpId, line }),
+    };
+    // `hasLongAmounts` stacks the row, which the long titles of the schedule need.
+    return reference === '' ? (
+      <AmountRow key={index} {...rowProps} description={detail ?? undefined} />
+    ) : (
+      <CostLineRow key={index} {...rowProps} reference={reference} detail={detail} hasLongAmounts />
     );
   }
 
@@ -56,7 +58,7 @@ export function CustomInvoiceResult({
         <ResultFigures figures={figures} />
       </ResultCard>
       {invoice.payer === 'treasury' && <Notice message={t('customInvoice.paidByTreasury')} />}
-      <Card testID="custom-invoice-lines">
+      <Card>
         {balance.taxableLines.map(renderLine)}
         <AmountRow isTotal {...netFigure} />
         {balance.vatAndVatFreeLines.map(renderLine)}

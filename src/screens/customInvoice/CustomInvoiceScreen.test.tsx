@@ -1,5 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fill, getField, press, renderApp, restartApp } from '../../../test/renderApp';
+import type { ItemForm } from '../../utils/forms/customInvoice/customInvoiceForm';
+import { appendItem } from '../../utils/forms/customInvoice/invoiceEdits';
+import { createInitialDraft } from '../../utils/storage/drafts';
+import { encodeRecord } from '../../utils/storage/recordCodec';
 
 // Amounts are from the 2025 RVG. The 1.0 fee is 354.50 on 5,000 € and 652.00 on 10,000 €.
 
@@ -206,4 +210,13 @@ test('the draft survives a restart', async () => {
   await restartApp(await startEnforcement());
   await press('Freie Rechnung');
   expect(getTotal()).toHaveTextContent('150,36 €');
+});
+
+test('an invoice of 100 items takes no further one', async () => {
+  const draft = createInitialDraft('customInvoice');
+  const items: ItemForm[] = Array(100).fill(appendItem([], '2503')[0]);
+  const drafts = encodeRecord({ customInvoice: { ...draft, form: { ...draft.form, items } } });
+  await renderApp({ account: 'pro', storedItems: { drafts } });
+  await press('Freie Rechnung');
+  expect(screen.getByLabelText('Gebühr hinzufügen')).toBeDisabled();
 });

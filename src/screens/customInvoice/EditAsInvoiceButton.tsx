@@ -10,6 +10,7 @@ import type { Invoice } from '../../utils/fees/invoice/invoice';
 import { validateForm } from '../../utils/forms/formResult';
 import { useOpenCalculation } from '../calculator/useOpenCalculation';
 import { useProGate } from '../paywall/useProGate';
+import { describeFirstError } from './errorText';
 
 type Props = { invoice: Invoice; vatRate: number };
 
@@ -29,11 +30,9 @@ export function EditAsInvoiceButton({ invoice, vatRate }: Props): ReactElement {
     );
     if (calculation) {
       openCalculation({ calculation, origin: null });
-      return;
+    } else {
+      showMessage([t('customInvoice.copyRefused'), describeFirstError(errors, t)].join(' '));
     }
-    const [error] = Object.values(errors);
-    const cause = error ? t(`errors.${error.code}`, { replace: error.params }) : '';
-    showMessage(`${t('customInvoice.copyRefused')} ${cause}`);
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CodeBadge } from '../../components/CodeBadge';
@@ -6,42 +6,39 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SIZES, SPACING } from '../../context/theme/tokens';
-import type { FieldErrors } from '../../utils/forms/formResult';
+import type { EntryLocation } from '../../utils/forms/customInvoice/invoiceEdits';
 import { formatCents } from '../../utils/money/formatting';
 
-type Props = {
+type Props = EntryLocation & {
   /** A schedule number, a provision or the kind of entry. */
   badge: string;
   title: string;
   detail?: string | null;
   amountCents: number | null;
-  /** The first of them replaces `detail`, so that a closed editor hides no error. */
-  errors: FieldErrors;
-  onPress: () => void;
+  /** Replaces `detail`, so that a closed editor hides no error. */
+  errorText?: string;
+  onOpen: (location: EntryLocation) => void;
 };
 
-/** An entry of the invoice, read as one item. It opens its editor. */
-export function EntryRow({
+/** An entry of the invoice, which opens its editor. Memoized: an invoice has up to 220 of them. */
+export const EntryRow = memo(function EntryRowContent({
+  list,
+  index,
   badge,
   title,
   detail,
   amountCents,
-  errors,
-  onPress,
+  errorText,
+  onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [error] = Object.values(errors);
-  const errorText =
-    error?.code === 'required'
-      ? t('common.problem.missing')
-      : error && t(`errors.${error.code}`, { replace: error.params });
   const caption = errorText ?? detail;
   const amountText = formatCents(amountCents);
   return (
     <Touchable
       aria-label={[badge, title, caption, amountText].filter(Boolean).join(', ')}
       accessibilityHint={t('customInvoice.editHint')}
-      onPress={onPress}
+      onPress={() => onOpen({ list, index })}
       style={styles.row}
     >
       <View style={styles.header}>
@@ -53,13 +50,13 @@ export function EntryRow({
       </View>
       <Text>{title}</Text>
       {caption ? (
-        <Text variant="caption" color={error ? 'error' : 'textMuted'}>
+        <Text variant="caption" color={errorText ? 'error' : 'textMuted'}>
           {caption}
         </Text>
       ) : null}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.row, paddingVertical: SPACING.medium, gap: SPACING.hairline },

@@ -13,6 +13,7 @@ import { AddEntryRow } from './AddEntryRow';
 import { CopiesRow } from './CopiesRow';
 import type { EntryCardProps } from './editorProps';
 import { EntryRow } from './EntryRow';
+import { describeFirstError } from './errorText';
 
 /** The expenses that follow automatically, then those that are entered. */
 export function ExpensesCard({ calculator, itemized, onOpen }: EntryCardProps): ReactElement {
@@ -63,8 +64,10 @@ export function ExpensesCard({ calculator, itemized, onOpen }: EntryCardProps): 
             badge={t(`customInvoice.disbursement.${isVatFree ? 'isVatFree' : 'taxable'}`)}
             title={description.trim() || t('customInvoice.disbursement.title')}
             amountCents={errors.amountCents ? null : findFieldValue('amount', amount)}
-            errors={errors}
-            onPress={() => onOpen({ list: 'disbursements', index })}
+            errorText={describeFirstError(errors, t)}
+            list="disbursements"
+            index={index}
+            onOpen={onOpen}
           />
         );
       })}

@@ -14,6 +14,7 @@ import { describeLine, joinParts } from '../../utils/sharing/lineDescription';
 import { AddEntryRow } from './AddEntryRow';
 import type { EntryCardProps } from './editorProps';
 import { EntryRow } from './EntryRow';
+import { describeFirstError } from './errorText';
 import { getItemReference, listItemReferences } from './itemLabels';
 import { ItemRow } from './ItemRow';
 
@@ -51,8 +52,10 @@ export function FeesCard({
         title={targetText ?? t('customInvoice.credit.withoutTarget')}
         detail={joinParts([description?.reference, description?.detail])}
         amountCents={line?.amountCents ?? null}
-        errors={selectErrors(errors, `credits.${index}`)}
-        onPress={() => onOpen({ list: 'credits', index })}
+        errorText={describeFirstError(selectErrors(errors, `credits.${index}`), t)}
+        list="credits"
+        index={index}
+        onOpen={onOpen}
       />
     );
   }
@@ -66,8 +69,10 @@ export function FeesCard({
         title={listItemReferences(form.items, itemIndexes, t) || t('customInvoice.cap.provision')}
         detail={line ? describeLine(line, t).detail : itemized && t('customInvoice.cap.notReached')}
         amountCents={itemized && (line?.amountCents ?? 0)}
-        errors={selectErrors(errors, `caps.${index}`)}
-        onPress={() => onOpen({ list: 'caps', index })}
+        errorText={describeFirstError(selectErrors(errors, `caps.${index}`), t)}
+        list="caps"
+        index={index}
+        onOpen={onOpen}
       />
     );
   }

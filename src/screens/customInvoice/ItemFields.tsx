@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup';
 import { NumberField } from '../../components/NumberField';
 import { StepperRow } from '../../components/StepperRow';
 import { TextField } from '../../components/TextField';
+import { SPACING } from '../../context/theme/tokens';
 import {
   type FeePricing,
   FREE_RATE_BOUNDS,
@@ -81,7 +83,7 @@ function RangeFields({
   const text = item.amount ?? createAmountText(defaultCents);
   const defaultName = defaultCents === midpointCents ? 'midpoint' : 'threshold';
   return (
-    <>
+    <View style={styles.range}>
       <NumberField
         isLarge
         label={t('customInvoice.amount')}
@@ -106,7 +108,7 @@ function RangeFields({
           onChange({ amount: cents === defaultCents ? null : createAmountText(cents) })
         }
       />
-    </>
+    </View>
   );
 }
 
@@ -180,3 +182,7 @@ export function ItemFields({
       return null;
   }
 }
+
+const styles = StyleSheet.create({
+  range: { paddingBottom: SPACING.medium },
+});

@@ -10,6 +10,7 @@ import { previewItem } from '../../utils/forms/customInvoice/entryPreviews';
 import type { EntryLocation } from '../../utils/forms/customInvoice/invoiceEdits';
 import { describeLine, joinParts } from '../../utils/sharing/lineDescription';
 import { EntryRow } from './EntryRow';
+import { describeFirstError } from './errorText';
 import { getItemReference, getItemTitle } from './itemLabels';
 
 type Props = Pick<CustomInvoiceForm, 'payer' | 'clientCount'> & {
@@ -19,7 +20,7 @@ type Props = Pick<CustomInvoiceForm, 'payer' | 'clientCount'> & {
   onOpen: (location: EntryLocation) => void;
 };
 
-/** Memoized, so that a keystroke renders one of up to 100 rows. */
+/** Memoized, so that a keystroke prices one of up to 100 items. */
 export const ItemRow = memo(function ItemRowContent({
   item,
   index,
@@ -42,8 +43,10 @@ export const ItemRow = memo(function ItemRowContent({
         increaseLine && t('customInvoice.item.withIncrease'),
       ])}
       amountCents={amountCents}
-      errors={errors}
-      onPress={() => onOpen({ list: 'items', index })}
+      errorText={describeFirstError(errors, t)}
+      list="items"
+      index={index}
+      onOpen={onOpen}
     />
   );
 });

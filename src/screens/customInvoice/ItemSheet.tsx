@@ -39,7 +39,7 @@ export function ItemSheet({ calculator, index, onClose }: EntrySheetProps): Reac
     <EntrySheet
       title={hasCode ? getItemReference(item, t) : t('customInvoice.item.titleWithoutCode')}
       helpId={item.code.startsWith(ADVICE_AID_CODE_PREFIX) ? 'adviceAid' : 'customInvoice'}
-      subtotal={{ label: t('customInvoice.item.subtotal'), amountCents }}
+      subtotal={{ label: t('report.subtotal'), amountCents }}
       onRemove={() => updateForm(removeItem(form, index))}
       onClose={onClose}
     >

@@ -20,8 +20,8 @@ export function listItemChoices(
           value: index,
           label: `${index + 1}. ${getItemReference(item, t)}`,
           description: joinParts([
-            item.code !== NO_CODE && getItemTitle(item, t),
             formatCents(previewItem(item, form, options).amountCents),
+            item.code !== NO_CODE && getItemTitle(item, t),
           ]),
         }
       : [],

@@ -61,7 +61,6 @@ export const customInvoice = {
     clientIncrease: 'Erhöhung nach VV 1008',
     clientIncreaseDescription: 'Für mehrere Auftraggeber',
     withIncrease: 'mit VV 1008',
-    subtotal: 'Gebühr, netto',
   },
   credit: {
     against: 'Auf',
@@ -75,7 +74,7 @@ export const customInvoice = {
     rateHint: 'Bei der Geschäftsgebühr die Hälfte, höchstens 0,75',
     value: 'Wert der früheren Gebühr',
     amount: 'Anzurechnender Betrag',
-    lawVersion: 'Früheres Recht',
+    lawVersion: 'Gebührenrecht',
     sameLaw: 'Wie Rechnung',
     subtotal: 'Angerechnet',
   },
@@ -117,7 +116,7 @@ export const customInvoice = {
     common: 'Häufig gebraucht',
     resultCount_one: '1 Treffer',
     resultCount_other: '{{count}} Treffer',
-    consultationDescription: 'Oder eine andere Vergütung ohne VV-Nummer',
+    consultationDescription: 'Oder eine vereinbarte Gebühr',
     noResultsTitle: 'Keine Gebühr gefunden',
     noResultsMessage:
       'Suchen Sie nach einer Nummer wie 3309 oder einem Stichwort wie Vollstreckung.',

@@ -61,7 +61,6 @@ export const customInvoice: typeof german = {
     clientIncrease: 'Increase under VV 1008',
     clientIncreaseDescription: 'For several clients',
     withIncrease: 'with VV 1008',
-    subtotal: 'Fee, net',
   },
   credit: {
     against: 'Against',
@@ -75,7 +74,7 @@ export const customInvoice: typeof german = {
     rateHint: 'Half of a business fee, at most 0,75',
     value: 'Value of the earlier fee',
     amount: 'Amount to credit',
-    lawVersion: 'Earlier fee law',
+    lawVersion: 'Fee law',
     sameLaw: 'As the invoice',
     subtotal: 'Credited',
   },
@@ -117,7 +116,7 @@ export const customInvoice: typeof german = {
     common: 'Commonly used',
     resultCount_one: '1 result',
     resultCount_other: '{{count}} results',
-    consultationDescription: 'Or another fee without a VV number',
+    consultationDescription: 'Or an agreed fee',
     noResultsTitle: 'No fee found',
     noResultsMessage: 'Search for a number such as 3309 or a German keyword such as Vollstreckung.',
     ownInputMessage:
