@@ -110,3 +110,17 @@ test('the VV 1008 increase of a fixed fee starts from that fee', () => {
   });
   expect(listStepTexts(line)).toEqual(['Gebühr: 102,00 €', 'Davon 30 %: 30,60 €']);
 });
+
+test('a credit reduced by a joint limit first shows its full amount', () => {
+  const line = createLine('feeCredit', 'VV', '2300', -19_337, {
+    kind: 'credit',
+    provision: '§ 15a Abs. 2 RVG',
+    rated: rateValue(TARIFF, 650, 500_000),
+    unlimitedCents: 19_337,
+    absorbedCents: 0,
+  });
+  expect(listStepTexts(line).slice(-2)).toEqual([
+    '0,65 × 354,50 €: 230,43 €',
+    'Anzurechnen: 193,37 €',
+  ]);
+});

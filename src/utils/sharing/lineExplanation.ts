@@ -69,12 +69,17 @@ function explainCredit(
   amountCents: number,
   t: TFunction,
 ): ExplanationStep[] {
-  const steps = basis.rated
+  const { rated } = basis;
+  const steps = rated
     ? [
-        ...explainFullFee(basis.rated, t),
-        { label: t('report.step.creditedRate'), value: formatRate(basis.rated.rateThousandths) },
+        ...explainFullFee(rated, t),
+        { label: t('report.step.creditedRate'), value: formatRate(rated.rateThousandths) },
       ]
     : [];
+  // Several credits against one fee share a limit (§ 15a Abs. 2 RVG), which can reduce this one.
+  if (rated && basis.unlimitedCents < applyRate(rated.fullFeeCents, rated.rateThousandths)) {
+    steps.push(explainProduct(rated));
+  }
   steps.push(createStep(t('report.step.creditable'), basis.unlimitedCents, basis.provision));
   if (basis.absorbedCents > 0) {
     steps.push(createStep(t('report.step.absorbed'), basis.absorbedCents));
