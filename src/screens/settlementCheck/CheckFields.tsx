@@ -119,7 +119,6 @@ const CostRuleFields = memo(function CostRuleFieldsContent(props: {
           description={
             isFraction
               ? t('settlementCheck.fraction', {
-                  fraction: props.quotaText,
                   percent: formatPercent(percent),
                 })
               : undefined

@@ -1,7 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AmountRow } from '../../components/AmountRow';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { HelpButton } from '../../components/HelpButton';
@@ -9,15 +8,12 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../context/theme/tokens';
 import type { SettlementComparison } from '../../utils/fees/settlementCheck/settlementComparison';
-import { listAmountSections } from '../../utils/sharing/settlementCheckAmounts';
 import {
   describeBreakEvenProbability,
   describeContraryCosts,
 } from '../../utils/sharing/settlementCheckVerdict';
+import { AmountCards } from './AmountCards';
 import { OutcomeChart } from './OutcomeChart';
-
-/** A slider changes only some of the rows. */
-const MemoizedAmountRow = memo(AmountRow);
 
 type Props = { comparison: SettlementComparison; winProbabilityPercent: number };
 
@@ -26,6 +22,8 @@ export function ComparisonDetails({ comparison, winProbabilityPercent }: Props):
   const { t } = useTranslation();
   const chartTitle = t(`settlementCheck.chart.title.${comparison.chart.basis}`);
   const contraryCosts = describeContraryCosts(comparison, t);
+  // The amounts lie below the chart, so they yield to the verdict and the chart during a drag.
+  const deferredComparison = useDeferredValue(comparison);
   return (
     <>
       <Card>
@@ -41,17 +39,7 @@ export function ComparisonDetails({ comparison, winProbabilityPercent }: Props):
         </View>
       </Card>
       {contraryCosts !== null && <Notice message={contraryCosts} />}
-      {listAmountSections(comparison, t).map(({ title, amounts }) => (
-        <Card key={title}>
-          <CardHeader
-            title={title}
-            action={<HelpButton helpId="settlementCheck" subject={title} />}
-          />
-          {amounts.map(amount => (
-            <MemoizedAmountRow key={amount.label} {...amount} />
-          ))}
-        </Card>
-      ))}
+      <AmountCards comparison={deferredComparison} />
     </>
   );
 }

@@ -15,7 +15,7 @@ export const settlementCheck = {
   offerPlaceholder: 'Betrag',
   winProbability: 'Erfolgsaussicht',
   ownCostQuota: 'Eigene Kostenquote',
-  fraction: '{{fraction}} sind rund {{percent}}',
+  fraction: 'Rund {{percent}}',
   eachBearsOwnCosts: 'Kosten gegeneinander aufgehoben',
   costRule: 'Kosten im Vergleich',
   eachBearsOwnCostsShort: 'Gegeneinander aufgehoben',

@@ -17,7 +17,7 @@ export const settlementCheck: typeof german = {
   offerPlaceholder: 'Amount',
   winProbability: 'Chance of winning',
   ownCostQuota: 'Own cost quota',
-  fraction: '{{fraction}} is about {{percent}}',
+  fraction: 'About {{percent}}',
   eachBearsOwnCosts: 'Each side bears its own costs',
   costRule: 'Costs if settled',
   eachBearsOwnCostsShort: 'Each side bears its own',
@@ -55,12 +55,12 @@ export const settlementCheck: typeof german = {
   settlement: 'Settlement',
   costsNote: 'Costs {{amount}}',
   breakEvenOffer: {
-    plaintiff: 'Settling pays from {{amount}}.',
-    defendant: 'Settling pays up to {{amount}}.',
+    plaintiff: 'Worth settling from {{amount}}.',
+    defendant: 'Worth settling up to {{amount}}.',
   },
   negativeBreakEvenOffer: {
-    plaintiff: 'Settling pays even with no payment.',
-    defendant: 'Settling does not pay at any amount.',
+    plaintiff: 'Worth settling even for no payment.',
+    defendant: 'Not worth settling at any amount.',
   },
   breakEvenProbability: {
     costs: {
