@@ -118,9 +118,7 @@ const CostRuleFields = memo(function CostRuleFieldsContent(props: {
           percent={percent}
           description={
             isFraction
-              ? t('settlementCheck.fraction', {
-                  percent: formatPercent(percent),
-                })
+              ? t('settlementCheck.fraction', { percent: formatPercent(percent) })
               : undefined
           }
           error={props.error}
