@@ -11,6 +11,7 @@ import { createEntryLine, getRegularTable } from '../../utils/schedules/entryFee
 import { listAmountFigures, listFeeFigures } from '../../utils/schedules/entryFigures';
 import type { ScheduleEntry } from '../../utils/schedules/scheduleEntries';
 import { describeLine, joinParts } from '../../utils/sharing/lineDescription';
+import { TierList } from './TierList';
 
 type CardContent = { caption: string; headline: string; figures: ResultFigure[] };
 
@@ -54,7 +55,11 @@ export function EntryAmountCard({ entry, valueCents }: Props): ReactElement {
           {entry.amountNote}
         </Text>
       )}
-      {figures.length > 0 && <ResultFigures figures={figures} />}
+      {entry.amount.kind === 'tiers' ? (
+        <TierList tiers={figures} />
+      ) : (
+        figures.length > 0 && <ResultFigures figures={figures} />
+      )}
     </ResultCard>
   );
 }

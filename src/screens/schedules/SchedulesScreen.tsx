@@ -15,6 +15,7 @@ import {
   createEntryItems,
   createOutlineItems,
   listOutlineParts,
+  type OutlinePart,
 } from '../../utils/schedules/scheduleOutline';
 import {
   findNamedSchedule,
@@ -61,6 +62,15 @@ export function SchedulesScreen(): ReactElement {
   function selectAlternative(alternative: SearchAlternative): void {
     setSchedule(alternative.schedule);
     setLawVersion(alternative.lawVersion);
+  }
+
+  function scrollToPart({ itemIndex }: OutlinePart): void {
+    // Without the offset, rounding can leave the header of the previous section stuck on top.
+    listRef.current?.scrollToIndex({
+      index: itemIndex,
+      viewOffset: SPACING.hairline,
+      animated: false,
+    });
   }
 
   if (!hasPro) {
@@ -125,9 +135,7 @@ export function SchedulesScreen(): ReactElement {
       {isOutlineOpen && (
         <OutlineSheet
           parts={listOutlineParts(items)}
-          onSelect={part =>
-            listRef.current?.scrollToIndex({ index: part.itemIndex, animated: false })
-          }
+          onSelect={scrollToPart}
           onClose={() => setIsOutlineOpen(false)}
         />
       )}

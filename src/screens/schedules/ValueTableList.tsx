@@ -14,7 +14,7 @@ import {
 
 const FULL_RATE_THOUSANDTHS = 1000;
 /** Below this width per unit of font scale, the table omits the proceedings fee. */
-const MINIMUM_WIDTH_FOR_THREE_COLUMNS = 320;
+const MINIMUM_WIDTH_FOR_THREE_COLUMNS = 340;
 
 /** `selectedIndex` is -1 if no row is selected. */
 type Props = { valueTable: ValueTable; selectedIndex: number };

@@ -5,7 +5,7 @@ import { type FieldError, validateForm } from '../forms/formResult';
 
 const valueFormSchema = v.object({ valueCents: valueCentsSchema });
 
-export type ParsedValue = { valueCents: number | null; error: FieldError | undefined };
+type ParsedValue = { valueCents: number | null; error: FieldError | undefined };
 
 /** Reads a value field under the same rules as the calculators. */
 export function parseValueText(text: string): ParsedValue {

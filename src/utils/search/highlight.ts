@@ -1,6 +1,6 @@
 import { parseSearchTerms, type SearchTerm } from './searchTerms';
 
-export type TextSegment = { text: string; isMatch: boolean };
+type TextSegment = { text: string; isMatch: boolean };
 
 /** The spellings that `foldText` maps to each folded form. */
 const SPELLING_PATTERNS: Record<string, string> = {

@@ -1,7 +1,7 @@
 import { foldText, parseSearchTerms, type SearchTerm } from './searchTerms';
 
 /** A match in a field with a higher `weight` ranks higher. */
-export type SearchField<Item> = { getText: (item: Item) => string; weight: number };
+type SearchField<Item> = { getText: (item: Item) => string; weight: number };
 
 /** Returns the matching items, best first. A query without words returns all items in order. */
 export type TextSearch<Item> = (query: string) => Item[];

@@ -66,7 +66,7 @@ export const schedules = {
   tables: {
     title: 'Tabellen',
     link: 'Gebührentabellen',
-    description: '§ 13 RVG, § 49 RVG und § 34 GKG',
+    description: '§§ 13, 49 RVG und § 34 GKG',
     jump: 'Zum Wert springen',
     valueColumn: 'Wert bis',
     above: 'über {{value}}',

@@ -69,7 +69,7 @@ export const schedules: typeof german = {
   tables: {
     title: 'Fee tables',
     link: 'Fee tables',
-    description: '§ 13 RVG, § 49 RVG and § 34 GKG',
+    description: '§§ 13, 49 RVG and § 34 GKG',
     jump: 'Jump to a value',
     valueColumn: 'Value up to',
     above: 'over {{value}}',
