@@ -56,7 +56,7 @@ test('groups by date, newest first', async () => {
   expect(screen.getByText('Dezember 2026')).toBeOnTheScreen();
 });
 
-test('sorts by title without date groups', async () => {
+test('drops the date groups when sorted by title', async () => {
   await renderSavedTab(LOAN, RENT);
   await press('Sortieren');
   await press('Titel von A bis Z', 'radio');

@@ -8,7 +8,7 @@ function getKindName(calculation: Calculation, t: TFunction): string {
   return t(`saved.kind.${kind}`);
 }
 
-/** `Zivil · 12.500 €` or `Strafsache`. Only the two short kind names leave room for the value. */
+/** `Zivil · 12.500 €` or `Strafsache`. */
 export function describeCalculation(calculation: Calculation, t: TFunction): string {
   const kindName = getKindName(calculation, t);
   return calculation.kind === 'simple' || calculation.kind === 'civil'

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Why a stored record cannot be used. `newer` means that a later release wrote it. */
 export type DecodeProblem = 'corrupt' | 'newer';

@@ -29,7 +29,7 @@ export type LoadedCalculations = {
 };
 
 /** One storage key per calculation. Each method rejects if the storage does. */
-export type CalculationRepository = {
+type CalculationRepository = {
   loadAll(): Promise<LoadedCalculations>;
   /** Returns null if the record is missing or unreadable. */
   load(id: string): Promise<SavedCalculation | null>;

@@ -25,7 +25,7 @@ export const saved = {
     civil: 'Zivil',
     criminal: 'Strafsache',
     regulatory: 'Bußgeldsache',
-    settlementCheck: 'Vergleichsrechner',
+    settlementCheck: 'Vergleich',
     customInvoice: 'Freie Rechnung',
   },
   suggestedTitle: {

@@ -25,7 +25,7 @@ export const saved: typeof german = {
     civil: 'Civil',
     criminal: 'Criminal case',
     regulatory: 'Regulatory case',
-    settlementCheck: 'Settlement check',
+    settlementCheck: 'Settlement',
     customInvoice: 'Custom invoice',
   },
   suggestedTitle: {
@@ -80,7 +80,7 @@ export const saved: typeof german = {
     'This calculation uses PRO: {{features}}. You can still view, share and delete it.',
   changedTotalTitle: 'The result has changed',
   changedTotalMessage:
-    'This version of the app gets another result from the same entries. The new result is shown and shared.',
+    'This version of the app gets a different result from the same entries. The new result is shown and shared.',
   storedTotal: 'As saved',
   recalculatedTotal: 'Recalculated',
   missingTitle: 'No longer available',
