@@ -71,7 +71,7 @@ describe('purchase status', () => {
 describe('default fee law', () => {
   test('is always the current law on a fresh install', async () => {
     await openSettings();
-    expect(getButton('Gebührenrecht, Immer das aktuelle')).toBeOnTheScreen();
+    expect(getButton('Gebührenrecht, Immer aktuell')).toBeOnTheScreen();
   });
 
   test('applies in Simple after a restart', async () => {

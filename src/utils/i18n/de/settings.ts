@@ -17,7 +17,7 @@ export const settings = {
     },
   },
   defaults: 'Vorgaben für Berechnungen',
-  currentLaw: 'Immer das aktuelle',
+  currentLaw: 'Immer aktuell',
   vat: {
     label: 'Umsatzsteuer',
     hint: 'Gespeicherte Berechnungen behalten ihr Gebührenrecht und ihren Steuersatz.',
