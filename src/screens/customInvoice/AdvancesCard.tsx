@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
@@ -10,7 +10,10 @@ import type { EntryCardProps } from './editorProps';
 import { EntryRow } from './EntryRow';
 import { describeFirstError } from './errorText';
 
-export function AdvancesCard({ calculator, onOpen }: EntryCardProps): ReactElement {
+export const AdvancesCard = memo(function AdvancesCardContent({
+  calculator,
+  onOpen,
+}: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const { form, updateForm } = calculator;
 
@@ -48,4 +51,4 @@ export function AdvancesCard({ calculator, onOpen }: EntryCardProps): ReactEleme
       />
     </Card>
   );
-}
+});

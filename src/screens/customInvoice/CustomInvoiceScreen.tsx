@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -43,21 +43,25 @@ export function CustomInvoiceScreen({ navigation }: ScreenProps<'CustomInvoice'>
   const isFocused = useIsFocused();
   const calculator = useCalculator('customInvoice');
   const [openEntry, setOpenEntry] = useState<EntryLocation | null>(null);
-  if (!hasPro) {
-    return <LockedScreen title={t('customInvoice.title')} feature="customInvoice" />;
-  }
+
   const { form, errors, options, calculation } = calculator;
   const itemized = calculation && itemizeCustomInvoice(calculation.input, calculation);
   const balance = itemized && calculateInvoiceBalance(itemized.invoice);
   const invalidEntry = findInvalidEntry(errors);
   const isStarted = hasEntries(form);
-  const cardProps = { calculator, itemized, onOpen: setOpenEntry };
+  const cardProps = { calculator, itemized, onOpen: setOpenEntry, onPickFee: pickFee };
+  // Cards without a text field follow a keystroke after its editor and the total.
+  const deferredCardProps = useDeferredValue(cardProps);
   const OpenSheet = openEntry && SHEET_BY_LIST[openEntry.list];
 
   /** The editor of the next item opens on return if the picker has added it. */
   function pickFee(): void {
     setOpenEntry({ list: 'items', index: form.items.length });
     navigation.navigate('FeePicker');
+  }
+
+  if (!hasPro) {
+    return <LockedScreen title={t('customInvoice.title')} feature="customInvoice" />;
   }
 
   return (
@@ -86,16 +90,16 @@ export function CustomInvoiceScreen({ navigation }: ScreenProps<'CustomInvoice'>
       {isStarted ? (
         <>
           {errors.items && <Notice tone="warning" message={t(`errors.${errors.items.code}`)} />}
-          <FeesCard {...cardProps} onPickFee={pickFee} />
+          <FeesCard {...deferredCardProps} />
           {itemized?.notes.map(note => (
             <Notice key={note} message={t(`report.note.${note}`)} />
           ))}
           <ClientCard calculator={calculator} />
           <ExpensesCard {...cardProps} />
-          <AdvancesCard {...cardProps} />
+          <AdvancesCard {...deferredCardProps} />
         </>
       ) : (
-        <QuickStarts {...cardProps} onPickFee={pickFee} />
+        <QuickStarts {...cardProps} />
       )}
       {OpenSheet && isFocused && (
         <OpenSheet

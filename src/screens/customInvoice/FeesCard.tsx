@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
@@ -19,12 +19,12 @@ import { getItemReference, listItemReferences } from './itemLabels';
 import { ItemRow } from './ItemRow';
 
 /** The items, followed by the credits and caps that reduce them. */
-export function FeesCard({
+export const FeesCard = memo(function FeesCardContent({
   calculator,
   itemized,
   onOpen,
   onPickFee,
-}: EntryCardProps & { onPickFee: () => void }): ReactElement {
+}: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const { form, errors, options, updateForm } = calculator;
   const uncappedIndexes = listUncappedItems(form, options.lawVersion);
@@ -120,4 +120,4 @@ export function FeesCard({
       )}
     </Card>
   );
-}
+});

@@ -48,11 +48,7 @@ const QUICK_STARTS: QuickStart[] = [
 ];
 
 /** The empty invoice: search for a fee, or start with those of a common matter. */
-export function QuickStarts({
-  calculator,
-  onOpen,
-  onPickFee,
-}: EntryCardProps & { onPickFee: () => void }): ReactElement {
+export function QuickStarts({ calculator, onOpen, onPickFee }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
 
   function startInvoice({ name, codes, payer, needsInput }: QuickStart): void {

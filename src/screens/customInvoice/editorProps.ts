@@ -9,7 +9,10 @@ type InvoiceProps = {
 };
 
 /** Of a card that lists entries. `onOpen` selects the entry to edit, or none. */
-export type EntryCardProps = InvoiceProps & { onOpen: (location: EntryLocation | null) => void };
+export type EntryCardProps = InvoiceProps & {
+  onOpen: (location: EntryLocation | null) => void;
+  onPickFee: () => void;
+};
 
 /** Of the sheet that edits the entry at `index`. It renders nothing if there is no such entry. */
 export type EntrySheetProps = InvoiceProps & { index: number; onClose: () => void };
