@@ -18,7 +18,7 @@ import { NO_CODE } from './feePricing';
 export const MAXIMUM_ITEM_COUNT = 100;
 /** Of credits, caps, disbursements and advances, each. */
 export const MAXIMUM_ENTRY_COUNT = 30;
-export const MAXIMUM_DESCRIPTION_LENGTH = 120;
+const MAXIMUM_DESCRIPTION_LENGTH = 120;
 /** The highest fee rate plus the highest VV 1008 increase. */
 const MAXIMUM_CREDIT_RATE = 5;
 /** Of one fee before its quantity. */

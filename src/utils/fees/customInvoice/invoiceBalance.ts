@@ -2,7 +2,7 @@ import { type CostLine, sumLineCents } from '../invoice/costLine';
 import type { Invoice } from '../invoice/invoice';
 
 /** An invoice in the sections of a fee note, with their subtotals. */
-export type InvoiceBalance = {
+type InvoiceBalance = {
   taxableLines: CostLine[];
   taxableCents: number;
   vatAndVatFreeLines: CostLine[];
