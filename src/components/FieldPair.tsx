@@ -4,13 +4,16 @@ import { SPACING } from '../context/theme/tokens';
 
 const MINIMUM_FIELD_WIDTH = 136;
 
+type Props = { isStacked?: boolean; children: ReactNode };
+
 /** Two fields or buttons side by side, or stacked where width or font scale require it. */
-export function FieldPair({ children }: { children: ReactNode }): ReactElement {
+export function FieldPair({ isStacked, children }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = isStacked ? '100%' : MINIMUM_FIELD_WIDTH * fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, child => (
-        <View style={[styles.cell, { flexBasis: MINIMUM_FIELD_WIDTH * fontScale }]}>{child}</View>
+        <View style={[styles.cell, { flexBasis }]}>{child}</View>
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZES, SPACING } from '../context/theme/tokens';
 import type { HelpId } from '../utils/help/helpIds';
 import { HelpButton } from './HelpButton';
@@ -8,6 +8,9 @@ import { appendProLabel } from './ProBadge';
 import { RowLabel } from './RowLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** A value that leaves the label less than this moves to its own line. */
+const MINIMUM_LABEL_WIDTH = 104;
 
 type Props = {
   label: string;
@@ -30,6 +33,7 @@ export function LinkRow({
   helpId,
   isLocked,
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <Touchable
@@ -43,12 +47,16 @@ export function LinkRow({
             <Icon name={icon} color="primary" />
           </View>
         )}
-        <RowLabel label={label} description={description} isLocked={isLocked} />
-        {value !== undefined && (
-          <Text color="textMuted" style={styles.value}>
-            {value}
-          </Text>
-        )}
+        <View style={styles.texts}>
+          <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH * fontScale }]}>
+            <RowLabel label={label} description={description} isLocked={isLocked} />
+          </View>
+          {value !== undefined && (
+            <Text color="textMuted" style={styles.value}>
+              {value}
+            </Text>
+          )}
+        </View>
         <Icon name="chevron-right" color="textMuted" size={SIZES.smallIcon} />
       </Touchable>
       {helpId && <HelpButton helpId={helpId} subject={label} />}
@@ -66,5 +74,18 @@ const styles = StyleSheet.create({
     gap: SPACING.tiny,
   },
   icon: { marginRight: SPACING.small },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  label: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  value: {
+    flexShrink: 1,
+    paddingVertical: SPACING.tiny,
+    paddingLeft: SPACING.tiny,
+    textAlign: 'right',
+  },
 });

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import type { ColorName } from '../context/theme/colors';
 import { ActionSheet, type SheetAction } from './ActionSheet';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -8,14 +9,15 @@ type Props = {
   label: string;
   /** The title of the menu; defaults to `label`. */
   title?: string;
+  color?: ColorName;
   actions: SheetAction[];
 };
 
-export function MenuButton({ icon, label, title = label, actions }: Props): ReactElement {
+export function MenuButton({ icon, label, title = label, color, actions }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
+      <IconButton icon={icon} label={label} color={color} onPress={() => setIsOpen(true)} />
       {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -56,6 +56,11 @@ const styles = StyleSheet.create({
   },
   inset: { paddingLeft: SPACING.large },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  title: { flexShrink: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  title: { flexShrink: 1, paddingRight: SPACING.tiny },
+  actions: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: 'auto',
+  },
 });

@@ -20,7 +20,7 @@ const PERCENT_INPUT_WIDTH = 44;
 type Props = {
   label: string;
   description?: string;
-  /** `amount` is shown in euros, `decimal` in percent. */
+  /** `amount` is shown in euros, `decimal` in percent unless it is a fraction. */
   kind: Extract<NumberKind, 'amount' | 'decimal'>;
   text: string;
   onChangeText: (text: string) => void;
@@ -37,6 +37,13 @@ type Props = {
   error?: FieldError;
   helpId?: HelpId;
 };
+
+function getUnit(kind: Props['kind'], text: string): string {
+  if (kind === 'amount') {
+    return '€';
+  }
+  return text.includes('/') ? '' : '%';
+}
 
 /** A slider whose value can also be typed. */
 export function SliderField({ label, kind, slider, scaleLabels, ...props }: Props): ReactElement {
@@ -63,7 +70,7 @@ export function SliderField({ label, kind, slider, scaleLabels, ...props }: Prop
             style={[styles.input, { width: inputWidth }]}
           />
           <Text aria-hidden variant="bodyStrong" color="textMuted">
-            {kind === 'amount' ? '€' : '%'}
+            {getUnit(kind, props.text)}
           </Text>
         </View>
         {props.helpId && <HelpButton helpId={props.helpId} subject={label} />}

@@ -14,10 +14,8 @@ import { RowMessage } from './RowMessage';
 import { Touchable } from './Touchable';
 import { useFieldFocus } from './useFieldFocus';
 
-const INPUT_WIDTH = 44;
-const BUTTON_WIDTH = 36;
+const INPUT_WIDTH = 40;
 const MINIMUM_LABEL_WIDTH = 112;
-const BUTTON_HIT_SLOP = { top: CONTROL_HIT_SLOP, bottom: CONTROL_HIT_SLOP, left: 6, right: 6 };
 
 type Props = StepRange & {
   label: string;
@@ -51,7 +49,6 @@ export function StepperRow({
     return (
       <Touchable
         aria-label={t(direction === 1 ? 'common.increase' : 'common.decrease', { subject: label })}
-        hitSlop={BUTTON_HIT_SLOP}
         onPress={() => onChangeText(stepFieldText(text, direction, { kind, minimum, maximum }))}
         style={styles.button}
       >
@@ -67,9 +64,10 @@ export function StepperRow({
           <RowLabel label={label} description={props.description} isLocked={props.isLocked} />
         </View>
         <View style={styles.controls}>
-          <View
-            style={[styles.stepper, focus.isFocused && styles.focused, error && styles.invalid]}
-          >
+          <View style={styles.stepper}>
+            <View
+              style={[styles.frame, focus.isFocused && styles.focused, error && styles.invalid]}
+            />
             {renderButton(-1)}
             <NumberInput
               label={label}
@@ -94,9 +92,11 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   label: { flexGrow: 1, flexDirection: 'row', paddingRight: SPACING.tiny },
   controls: { minHeight: SIZES.row, flexDirection: 'row', alignItems: 'center' },
-  stepper: {
-    minHeight: SIZES.control,
-    flexDirection: 'row',
+  // A touch target ends at its parent's bounds, so the visible frame lies inside a larger box.
+  stepper: { minHeight: SIZES.touchTarget, flexDirection: 'row', margin: -CONTROL_HIT_SLOP },
+  frame: {
+    position: 'absolute',
+    inset: CONTROL_HIT_SLOP,
     borderRadius: RADII.chip,
     borderWidth: SIZES.focusBorder,
     borderColor: colors.surfaceVariant,
@@ -105,7 +105,7 @@ const useStyles = createThemedStyles(colors => ({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   button: {
-    width: BUTTON_WIDTH,
+    width: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.chip,

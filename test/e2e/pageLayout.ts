@@ -9,12 +9,12 @@ export async function waitForStableLayout(page: Page) {
   await page.waitForTimeout(ANIMATION_MS);
 }
 
-/** How many pixels of the current screen are hidden by scrolling. */
+/** How many pixels of the open sheet, or else of the screen, are hidden by scrolling. */
 export function measureHiddenHeight(page: Page) {
   return page.evaluate(() =>
     Math.max(
       0,
-      ...Array.from(document.querySelectorAll('div'))
+      ...Array.from((document.querySelector('[role="dialog"]') ?? document).querySelectorAll('div'))
         .filter(
           element =>
             !element.closest('[aria-hidden="true"]') &&

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
@@ -20,6 +20,10 @@ const SECTIONS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
+  // Block Store exists only on Android.
+  const sections = SECTIONS.filter(
+    ({ name }) => name !== 'blockStore' || Platform.OS === 'android',
+  );
   return (
     <Screen title={t('about.privacy.title')}>
       <Notice
@@ -28,7 +32,7 @@ export function PrivacyScreen(): ReactElement {
         message={t('about.privacy.summary')}
       />
       <Card>
-        {SECTIONS.map(({ name, icon }) => (
+        {sections.map(({ name, icon }) => (
           <View key={name} style={styles.section}>
             <View style={styles.header}>
               <Icon name={icon} color="primary" size={SIZES.smallIcon} />

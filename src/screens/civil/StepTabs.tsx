@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../context/theme/theme';
-import { CONTROL_HIT_SLOP, RADII, SIZES, SPACING } from '../../context/theme/tokens';
+import { RADII, SIZES, SPACING } from '../../context/theme/tokens';
 import type { CivilStep } from '../../utils/forms/civil/civilSteps';
 
 const MAXIMUM_LABEL_SCALE = 1.3;
@@ -33,7 +33,6 @@ export function StepTabs({ steps, currentStep, invalidSteps, onSelect }: Props):
             role="tab"
             aria-selected={isCurrent}
             aria-label={isInvalid ? `${label}, ${t('civil.needsCheck')}` : label}
-            hitSlop={CONTROL_HIT_SLOP}
             onPress={() => onSelect(step)}
             style={styles.tab}
           >
@@ -63,9 +62,9 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.tiny,
-    marginVertical: -SPACING.tiny,
+    marginVertical: -SPACING.small,
   },
-  tab: { flexGrow: 1, minHeight: SIZES.control, justifyContent: 'center', gap: SPACING.tiny },
+  tab: { flexGrow: 1, minHeight: SIZES.touchTarget, justifyContent: 'center', gap: SPACING.tiny },
   bar: { height: SPACING.tiny, borderRadius: RADII.round, backgroundColor: colors.divider },
   reachedBar: { backgroundColor: colors.primary },
   invalidBar: { backgroundColor: colors.error },

@@ -72,6 +72,7 @@ export const SavedRow = memo(function SavedRowContent({ record, onRename }: Prop
         </Touchable>
         <MenuButton
           icon="dots-vertical"
+          color="textMuted"
           label={`${t('saved.actions')}, ${record.title}`}
           title={record.title}
           actions={actions}

@@ -34,21 +34,24 @@ export function TitleSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [runningAction, setRunningAction] = useState<string | null>(null);
-  const [submitProblem, setSubmitProblem] = useState<'empty' | 'writeFailed' | null>(null);
+  const [submitProblem, setSubmitProblem] = useState<'titleEmpty' | 'writeFailed' | null>(null);
   // A second tap can arrive before the render that disables the buttons.
   const isWriting = useRef(false);
   const title = text.trim();
   const titleProblem = findTitleProblem(title);
-  const problem = titleProblem === 'tooLong' ? titleProblem : submitProblem;
-  const problemText =
-    problem && t(`saved.titleProblem.${problem}`, { limit: MAXIMUM_TITLE_LENGTH });
-  useAnnouncement(problemText);
+  const problem = titleProblem === 'titleTooLong' ? titleProblem : submitProblem;
+  const hasWriteFailed = problem === 'writeFailed';
+  const error =
+    problem && !hasWriteFailed
+      ? { code: problem, params: { limit: MAXIMUM_TITLE_LENGTH } }
+      : undefined;
+  useAnnouncement(hasWriteFailed ? t('saved.titleWriteFailed') : null);
 
   async function submitTitle(action: TitleAction): Promise<void> {
     if (isWriting.current) {
       return;
     }
-    setSubmitProblem(titleProblem === 'empty' ? titleProblem : null);
+    setSubmitProblem(titleProblem === 'titleEmpty' ? titleProblem : null);
     if (titleProblem) {
       return;
     }
@@ -84,13 +87,14 @@ export function TitleSheet({
         label={t('saved.titleLabel')}
         text={text}
         hint={hint}
+        error={error}
         onChangeText={nextText => {
           setSubmitProblem(null);
           onChangeText(nextText);
         }}
         onSubmit={onlyAction && (() => submitTitle(onlyAction))}
       />
-      {problemText && <Notice tone="error" message={problemText} />}
+      {hasWriteFailed && <Notice tone="error" message={t('saved.titleWriteFailed')} />}
     </Sheet>
   );
 }

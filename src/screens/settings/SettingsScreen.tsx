@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAppStores, useEntitlement, useSettings } from '../../context/storeHooks';
 import { settingsSchema } from '../../utils/storage/settings';
+import { hasImprint, PUBLISHER } from '../about/publisher';
 import { LawVersionRow } from '../calculator/LawVersionRow';
 import { PurchaseStatusCard } from './PurchaseStatusCard';
 import { RestorePurchase } from './RestorePurchase';
@@ -74,6 +75,14 @@ export function SettingsScreen(): ReactElement {
           label={t('settings.about')}
           onPress={() => navigation.navigate('About')}
         />
+        {/* § 5 DDG: the Impressum must be at most two taps away. */}
+        {hasImprint(PUBLISHER) && (
+          <LinkRow
+            icon="card-account-details-outline"
+            label={t('about.imprint.title')}
+            onPress={() => navigation.navigate('Imprint')}
+          />
+        )}
       </Card>
     </Screen>
   );

@@ -14,7 +14,7 @@ import type { CivilForm } from '../../utils/forms/civil/civilForm';
 import { findFieldValue, formatFieldText } from '../../utils/forms/fieldText';
 import { type FieldError, selectErrors } from '../../utils/forms/formResult';
 import { findQuotaPercent } from '../../utils/forms/settlementCheck/ownCostQuota';
-import { formatCents, formatPercent } from '../../utils/money/formatting';
+import { formatPercent } from '../../utils/money/formatting';
 import { PercentSlider } from './PercentSlider';
 
 const CLIENT_ROLES = ['plaintiff', 'defendant'] as const;
@@ -22,10 +22,8 @@ const CLIENT_ROLES = ['plaintiff', 'defendant'] as const;
 /** The longest text that a field of half the card's width shows in full. */
 const MAXIMUM_VISIBLE_LENGTH = 10;
 
-/** Repeats an amount that its field cuts off. */
-function describeLongAmount(text: string): string | undefined {
-  const isCutOff = formatFieldText('amount', text).length > MAXIMUM_VISIBLE_LENGTH;
-  return isCutOff ? formatCents(findFieldValue('amount', text)) : undefined;
+function isLongAmount(text: string): boolean {
+  return formatFieldText('amount', text).length > MAXIMUM_VISIBLE_LENGTH;
 }
 
 type UpdateForm = Calculator<'settlementCheck'>['updateForm'];
@@ -57,14 +55,13 @@ const CaseFields = memo(function CaseFieldsContent(props: {
         </View>
         <HelpButton helpId="clientRole" subject={t('settlementCheck.role')} />
       </View>
-      <FieldPair>
+      <FieldPair isStacked={[civil.disputeValue, props.offer].some(isLongAmount)}>
         <NumberField
           label={t('common.disputeValue')}
           helpId="disputeValue"
           text={civil.disputeValue}
           onChangeText={disputeValue => updateForm({ civil: { ...civil, disputeValue } })}
           placeholder={t('common.valuePlaceholder')}
-          hint={describeLongAmount(civil.disputeValue)}
           error={props.valueError}
         />
         <NumberField
@@ -73,7 +70,6 @@ const CaseFields = memo(function CaseFieldsContent(props: {
           text={props.offer}
           onChangeText={offer => updateForm({ offer })}
           placeholder={t('settlementCheck.offerPlaceholder')}
-          hint={describeLongAmount(props.offer)}
           error={props.offerError}
         />
       </FieldPair>

@@ -1,11 +1,11 @@
 export const MAXIMUM_TITLE_LENGTH = 120;
 
 /** The length is counted in code points, so an emoji is not two characters. */
-export function findTitleProblem(title: string): 'empty' | 'tooLong' | null {
+export function findTitleProblem(title: string): 'titleEmpty' | 'titleTooLong' | null {
   if (title === '') {
-    return 'empty';
+    return 'titleEmpty';
   }
-  return Array.from(title).length > MAXIMUM_TITLE_LENGTH ? 'tooLong' : null;
+  return Array.from(title).length > MAXIMUM_TITLE_LENGTH ? 'titleTooLong' : null;
 }
 
 /** Appends `suffix`, shortening `title` if the result would exceed the limit. */

@@ -24,6 +24,7 @@ export function createSingletonRecord<Value>(
   let isWritable = false;
   // Writes are chained, because the storage does not promise to complete them in order.
   let lastWrite = Promise.resolve();
+  let writeCount = 0;
 
   async function load(): Promise<Value | null> {
     try {
@@ -38,14 +39,20 @@ export function createSingletonRecord<Value>(
     }
   }
 
+  async function write(value: Value): Promise<void> {
+    try {
+      await storage.setItem(key, encodeRecord(value));
+      onProblemChange(null);
+    } catch {
+      onProblemChange('writeFailed');
+    }
+  }
+
   function overwrite(value: Value): Promise<void> {
     isWritable = true;
-    lastWrite = lastWrite
-      .then(() => storage.setItem(key, encodeRecord(value)))
-      .then(
-        () => onProblemChange(null),
-        () => onProblemChange('writeFailed'),
-      );
+    const writeNumber = ++writeCount;
+    // Dragging a slider queues writes faster than they complete; only the latest is needed.
+    lastWrite = lastWrite.then(() => (writeNumber === writeCount ? write(value) : undefined));
     return lastWrite;
   }
 

@@ -29,7 +29,7 @@ export const about = {
       },
       billing: {
         title: 'Kauf im Store',
-        text: 'Den Kauf von PRO wickelt der App Store oder Google Play nach den Datenschutzbestimmungen von Apple oder Google ab. Die App fragt dort Preis und Kaufstatus ab, auch beim Start, und speichert eine Kaufkennung und die Zeiten des Tests. Ihren Namen und Ihre Zahlungsdaten erhält sie nicht.',
+        text: 'Den Kauf von PRO wickelt der Store Ihres Geräts nach seinen eigenen Datenschutzbestimmungen ab. Die App fragt dort Preis und Kaufstatus ab, auch beim Start, und speichert eine Kaufkennung und die Zeiten des Tests. Ihren Namen und Ihre Zahlungsdaten erhält sie nicht.',
       },
       blockStore: {
         title: 'Testphase unter Android',

@@ -23,4 +23,6 @@ export const commonErrors = {
   distanceAboveMaximum: 'Möglich sind höchstens 20.000 km je Reise.',
   absenceAboveMaximum: 'Möglich sind höchstens 999 Stunden je Reise.',
   tripExpenseAboveMaximum: 'Möglich sind höchstens 100.000 € je Reise.',
+  titleEmpty: 'Bitte geben Sie einen Titel ein.',
+  titleTooLong: 'Der Titel darf höchstens {{limit}} Zeichen lang sein.',
 };

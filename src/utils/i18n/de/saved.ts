@@ -2,12 +2,8 @@ export const saved = {
   save: 'Speichern',
   saveTitle: 'Berechnung speichern',
   titleLabel: 'Titel oder Aktenzeichen',
-  titleProblem: {
-    empty: 'Bitte geben Sie einen Titel ein.',
-    tooLong: 'Der Titel darf höchstens {{limit}} Zeichen lang sein.',
-    writeFailed:
-      'Nicht gespeichert. Bitte prüfen Sie den freien Speicher Ihres Geräts und versuchen Sie es erneut.',
-  },
+  titleWriteFailed:
+    'Nicht gespeichert. Bitte prüfen Sie den freien Speicher Ihres Geräts und versuchen Sie es erneut.',
   update: 'Aktualisieren',
   saveCopy: 'Als Kopie speichern',
   original: {

@@ -31,7 +31,7 @@ export const about: typeof german = {
       },
       billing: {
         title: 'Store purchases',
-        text: 'The App Store or Google Play handles the purchase of PRO under Apple’s or Google’s privacy terms. The app asks the store for the price and the purchase status, also at launch, and keeps a purchase identifier and the times of the trial. It receives neither your name nor your payment details.',
+        text: 'Your device’s store handles the purchase of PRO under its own privacy terms. The app asks the store for the price and the purchase status, also at launch, and keeps a purchase identifier and the times of the trial. It receives neither your name nor your payment details.',
       },
       blockStore: {
         title: 'The trial on Android',

@@ -25,4 +25,6 @@ export const commonErrors: typeof german = {
   distanceAboveMaximum: 'At most 20.000 km per trip are possible.',
   absenceAboveMaximum: 'At most 999 hours per trip are possible.',
   tripExpenseAboveMaximum: 'At most 100.000 € per trip is possible.',
+  titleEmpty: 'Please enter a title.',
+  titleTooLong: 'The title can be at most {{limit}} characters long.',
 };

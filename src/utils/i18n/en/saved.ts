@@ -4,11 +4,7 @@ export const saved: typeof german = {
   save: 'Save',
   saveTitle: 'Save calculation',
   titleLabel: 'Title or file reference',
-  titleProblem: {
-    empty: 'Please enter a title.',
-    tooLong: 'The title can be at most {{limit}} characters long.',
-    writeFailed: 'Not saved. Please check the free storage on your device and try again.',
-  },
+  titleWriteFailed: 'Not saved. Please check the free storage on your device and try again.',
   update: 'Update',
   saveCopy: 'Save as a copy',
   original: {
