@@ -18,7 +18,7 @@ const BUSINESS_FEE_PROVISION = 'Vorbem.\u00A03 Abs.\u00A04 VV RVG';
 const REMITTAL_PROVISION = 'Vorbem.\u00A03 Abs.\u00A06 VV RVG';
 
 /** The fee that a credit reduces, and the table that prices the invoice. */
-export type CreditTarget = { fee: OperatingFee; line: CostLine; table: LawyerTable };
+type CreditTarget = { fee: OperatingFee; line: CostLine; table: LawyerTable };
 
 /** A credit uses the earlier matter's law version and the lower of the two values. */
 function createCredit(

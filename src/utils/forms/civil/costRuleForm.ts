@@ -16,7 +16,7 @@ export type CostRuleForm = v.InferOutput<typeof costRuleFormSchema>;
 export const DEFAULT_COST_RULE_FORM: CostRuleForm = { kind: 'default', plaintiffQuota: '' };
 
 /** Where the quota's errors are reported, relative to the cost rule. */
-export const QUOTA_PATH = 'plaintiffQuota.numerator';
+const QUOTA_PATH = 'plaintiffQuota.numerator';
 
 export const FRACTION_SLASH = /[/⁄]/;
 

@@ -21,7 +21,7 @@ export const allocation = {
     title: 'Belastung des Mandanten',
     description: 'Was bleibt, wenn alle Zahlungen geleistet sind',
     riskTitle: 'Kostenrisiko des Mandanten',
-    riskDescription: 'Wenn er alle Kosten tragen muss',
+    riskDescription: 'Wenn er vollständig unterliegt',
     riskAfterDamages:
       'Wenn er alle Kosten tragen muss, abzüglich der zugesprochenen Geschäftsgebühr',
     termsTitle: 'Zahlungen des Mandanten',

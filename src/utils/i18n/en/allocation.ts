@@ -23,7 +23,7 @@ export const allocation: typeof german = {
     title: 'The client’s burden',
     description: 'What remains once everyone has paid',
     riskTitle: 'The client’s cost risk',
-    riskDescription: 'If the client has to bear all costs',
+    riskDescription: 'If the client loses in full',
     riskAfterDamages: 'If the client has to bear all costs, less the business fee awarded',
     termsTitle: 'The client’s payments',
   },
