@@ -1,15 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from './scripts/findChromium';
 
-const port = Number(process.env.PREVIEW_PORT ?? 4173);
-const baseURL = `http://127.0.0.1:${port}`;
-// Named after the port, so that runs on different ports do not share a directory.
-const runDirectory = `build/e2e-${port}`;
-const outDirOption = `--outDir ../../${runDirectory}/preview`;
+const PORT = 4173;
+const baseURL = `http://127.0.0.1:${PORT}`;
 
 export default defineConfig({
   testDir: 'test/e2e',
-  outputDir: `${runDirectory}/results`,
+  outputDir: 'build/playwright',
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -33,7 +30,7 @@ export default defineConfig({
     { name: 'bench', testDir: 'scripts/bench', testMatch: '*.bench.ts', timeout: 600_000 },
   ],
   webServer: {
-    command: `vite build -l error ${outDirOption} && vite preview ${outDirOption} --host 127.0.0.1 --port ${port} --strictPort`,
+    command: `vite build -l error && vite preview --host 127.0.0.1 --port ${PORT} --strictPort`,
     url: baseURL,
     timeout: 180_000,
   },

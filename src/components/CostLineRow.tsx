@@ -15,8 +15,8 @@ type Props = {
   label: string;
   detail: string | null;
   amountCents: number;
-  /** The line belongs to an invoice whose amounts leave no room for three columns. */
-  hasLongAmounts: boolean;
+  /** Puts the label below number and amount, for long labels or amounts. */
+  shouldStack: boolean;
   onPress: () => void;
 };
 
@@ -26,12 +26,13 @@ export function CostLineRow({
   label,
   detail,
   amountCents,
-  hasLongAmounts,
+  shouldStack,
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = hasLongAmounts || width / fontScale < MINIMUM_WIDTH_FOR_COLUMNS;
+  const isNarrow = width / fontScale < MINIMUM_WIDTH_FOR_COLUMNS;
+  const isStacked = reference !== '' && (shouldStack || isNarrow);
   const amountText = formatCents(amountCents);
   const badge = reference === '' ? null : <CodeBadge text={reference} />;
   const amount = <Text>{amountText}</Text>;

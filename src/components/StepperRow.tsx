@@ -110,5 +110,5 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     borderRadius: RADII.chip,
   },
-  input: { textAlign: 'center' },
+  input: { position: 'relative', textAlign: 'center' },
 }));

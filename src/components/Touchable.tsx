@@ -12,6 +12,7 @@ type Props = Pick<
   | 'aria-expanded'
   | 'aria-busy'
   | 'accessibilityHint'
+  | 'accessibilityLanguage'
   | 'accessibilityActions'
   | 'onAccessibilityAction'
   | 'hitSlop'

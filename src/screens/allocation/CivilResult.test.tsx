@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { createCivilDraftItems } from '../../../test/civilDraft';
+import { createDraftItems } from '../../../test/draftItems';
 import { createQuotaRule } from '../../../test/fixtures/civilCalculations';
 import {
   fill,
@@ -22,7 +22,7 @@ const getStage = (stageId: string) => within(screen.getByTestId(`allocation-${st
 async function openBreakdown(input: object = {}, account?: 'pro') {
   const services = await renderApp({
     account,
-    storedItems: createCivilDraftItems({
+    storedItems: createDraftItems('civil', {
       disputeValueCents: 1_000_000,
       instances: [FIRST],
       ...input,

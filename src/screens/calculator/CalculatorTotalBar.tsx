@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TotalBar } from '../../components/TotalBar';
+import { useAppStores } from '../../context/storeHooks';
 import type { Calculator } from '../../context/useCalculator';
 import type { RootStackParams } from '../navigation/routes';
 
@@ -22,7 +23,16 @@ export function CalculatorTotalBar<Kind extends RootStackParams['Breakdown']['ki
 }: Props<Kind>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { messages } = useAppStores();
   const { problem, kind } = calculator;
+
+  useFocusEffect(
+    useCallback(() => {
+      messages.setState({ isTotalBarVisible: true });
+      return () => messages.setState({ isTotalBarVisible: false });
+    }, [messages]),
+  );
+
   return (
     <TotalBar
       caption={problem ? t(`common.problem.${problem}`) : caption}

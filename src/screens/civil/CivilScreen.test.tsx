@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { createCivilDraftItems } from '../../../test/civilDraft';
+import { createDraftItems } from '../../../test/draftItems';
 import { fill, getField, matchName, openTab, press, renderApp } from '../../../test/renderApp';
 
 const FIRST = { level: 'first', ending: 'judgment' };
@@ -17,7 +17,7 @@ async function openStep(
 ) {
   await renderApp({
     account,
-    storedItems: createCivilDraftItems({
+    storedItems: createDraftItems('civil', {
       disputeValueCents: 1_000_000,
       instances: [FIRST],
       ...input,

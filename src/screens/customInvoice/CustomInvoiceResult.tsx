@@ -16,9 +16,6 @@ import { formatCents } from '../../utils/money/formatting';
 import { describeLine } from '../../utils/sharing/lineDescription';
 import { describeAppliedLaws } from '../../utils/sharing/reportLabels';
 
-/** From 100,000 € a description no longer fits beside its amount on a narrow phone. */
-const LONG_AMOUNT_CENTS = 10_000_000;
-
 /** The invoice as a fee note: net total, VAT, invoice total, advances and balance. */
 export function CustomInvoiceResult({
   calculation,
@@ -41,17 +38,15 @@ export function CustomInvoiceResult({
     : [netFigure, { label: t('report.line.vat'), amountCents: invoice.vatCents }];
 
   function renderLine(line: CostLine, index: number): ReactElement {
-    const { reference, label, detail } = describeLine(line, t);
-    const rowProps = {
-      label,
-      amountCents: line.amountCents,
-      onPress: () => navigation.navigate('Help', { helpId: line.helpId, line }),
-    };
-    // `hasLongAmounts` stacks the row, which the long titles of the schedule need.
-    return reference === '' && Math.abs(line.amountCents) < LONG_AMOUNT_CENTS ? (
-      <AmountRow key={index} {...rowProps} description={detail ?? undefined} />
-    ) : (
-      <CostLineRow key={index} {...rowProps} reference={reference} detail={detail} hasLongAmounts />
+    // Stacked, because the titles of the schedule are long.
+    return (
+      <CostLineRow
+        key={index}
+        {...describeLine(line, t)}
+        amountCents={line.amountCents}
+        shouldStack
+        onPress={() => navigation.navigate('Help', { helpId: line.helpId, line })}
+      />
     );
   }
 

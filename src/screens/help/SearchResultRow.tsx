@@ -9,7 +9,7 @@ import type { HelpId } from '../../utils/help/helpIds';
 import { getHelpTopic } from '../../utils/help/helpTopics';
 import { containsMatch } from '../../utils/search/highlight';
 import { joinParts } from '../../utils/sharing/lineDescription';
-import { HighlightedText } from '../schedules/HighlightedText';
+import { HighlightedText } from '../../components/HighlightedText';
 import { useArticleLink } from './useArticleLink';
 
 type Props = { helpId: HelpId; query: string };

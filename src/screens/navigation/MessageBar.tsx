@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
+import { TOTAL_BAR_HEIGHT } from '../../components/TotalBar';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppStores } from '../../context/storeHooks';
 import { RADII, SIZES, SPACING } from '../../context/theme/tokens';
@@ -12,7 +13,7 @@ const MESSAGE_DURATION_MS = 3000;
 const BOTTOM_OFFSET = 64;
 
 export function MessageBar(): ReactElement | null {
-  const { message, dismissMessage } = useStore(useAppStores().messages);
+  const { message, isTotalBarVisible, dismissMessage } = useStore(useAppStores().messages);
   useAnnouncement(message?.text ?? null);
   if (!message) {
     return null;
@@ -25,7 +26,7 @@ export function MessageBar(): ReactElement | null {
       onDismiss={dismissMessage}
       elevation={0}
       pointerEvents="none"
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, isTotalBarVisible && styles.raised]}
       style={styles.bar}
     >
       <Text color="onInverseSurface">{message.text}</Text>
@@ -35,5 +36,6 @@ export function MessageBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: SIZES.column, alignSelf: 'center' },
+  raised: { bottom: BOTTOM_OFFSET + TOTAL_BAR_HEIGHT },
   bar: { marginHorizontal: SPACING.large, borderRadius: RADII.field },
 });

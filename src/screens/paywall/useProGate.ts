@@ -4,7 +4,7 @@ import { useHasPro } from '../../context/storeHooks';
 import { UnlockContinuationContext } from '../../context/unlockContinuation';
 import type { ProFeature } from '../../utils/billing/proFeatures';
 
-export type ProGate = {
+type ProGate = {
   /** True without PRO: PRO items carry their badge. */
   isLocked: boolean;
   /** Runs `action` now if `feature` is undefined or unlocked, or else after a successful unlock. */

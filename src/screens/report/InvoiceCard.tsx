@@ -10,12 +10,13 @@ import { Text } from '../../components/Text';
 import { SIZES, SPACING } from '../../context/theme/tokens';
 import type { Invoice } from '../../utils/fees/invoice/invoice';
 import { describeLine } from '../../utils/sharing/lineDescription';
-import { describeLawVersion, getInvoiceTitle } from '../../utils/sharing/reportLabels';
+import { describeLawVersion } from '../../utils/sharing/reportLabels';
 
 /** From 10,000 € a line's number, label and amount no longer fit side by side on a phone. */
 const LONG_AMOUNT_CENTS = 1_000_000;
 
 type Props = {
+  title: string;
   invoice: Invoice;
   shouldNameLaw: boolean;
   testID: string;
@@ -26,6 +27,7 @@ type Props = {
 };
 
 export function InvoiceCard({
+  title,
   invoice,
   shouldNameLaw,
   testID,
@@ -43,7 +45,7 @@ export function InvoiceCard({
         <PartyMarker color={invoice.party} />
         <View style={styles.titles}>
           <Text role="heading" variant="bodyStrong">
-            {getInvoiceTitle(invoice, t)}
+            {title}
           </Text>
           {shouldNameLaw && (
             <Text variant="caption" color="textMuted">
@@ -58,7 +60,7 @@ export function InvoiceCard({
           key={index}
           {...describeLine(line, t)}
           amountCents={line.amountCents}
-          hasLongAmounts={hasLongAmounts}
+          shouldStack={hasLongAmounts}
           onPress={() => navigation.navigate('Help', { helpId: line.helpId, line })}
         />
       ))}

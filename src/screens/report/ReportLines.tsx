@@ -31,7 +31,7 @@ export function ReportLines({ calculation, report, totalLabel }: Props): ReactEl
         <StageSection
           key={stage.id}
           stage={stage}
-          vatRate={calculation.vatRate}
+          calculation={calculation}
           shouldNameLaw={shouldNameLaw}
           isInitiallyExpanded={report.stages.length <= MAXIMUM_EXPANDED_STAGE_COUNT}
         />

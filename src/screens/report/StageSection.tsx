@@ -6,23 +6,24 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SIZES, SPACING } from '../../context/theme/tokens';
+import type { Calculation } from '../../utils/fees/calculation';
 import type { Stage } from '../../utils/fees/invoice/costReport';
 import type { Invoice } from '../../utils/fees/invoice/invoice';
 import { formatCents } from '../../utils/money/formatting';
-import { getStageTitle } from '../../utils/sharing/reportLabels';
+import { getInvoiceTitle, getStageTitle } from '../../utils/sharing/reportLabels';
 import { EditAsInvoiceButton } from '../customInvoice/EditAsInvoiceButton';
 import { InvoiceCard } from './InvoiceCard';
 
 type Props = {
   stage: Stage;
-  vatRate: number;
+  calculation: Calculation;
   shouldNameLaw: boolean;
   isInitiallyExpanded: boolean;
 };
 
 export function StageSection({
   stage,
-  vatRate,
+  calculation,
   shouldNameLaw,
   isInitiallyExpanded,
 }: Props): ReactElement {
@@ -36,9 +37,10 @@ export function StageSection({
     return (
       <InvoiceCard
         testID={`invoice-${stage.id}-${invoice.party}-${invoice.role}-${invoice.payer}`}
+        title={getInvoiceTitle(invoice, calculation.kind, t)}
         invoice={invoice}
         shouldNameLaw={shouldNameLaw}
-        action={canCopy && <EditAsInvoiceButton invoice={invoice} vatRate={vatRate} />}
+        action={canCopy && <EditAsInvoiceButton invoice={invoice} vatRate={calculation.vatRate} />}
       >
         {differenceCents !== undefined && (
           <AmountRow label={t('report.legalAidDifference')} amountCents={differenceCents} />
@@ -55,10 +57,12 @@ export function StageSection({
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <Text variant="subheading" style={styles.title}>
-          {title}
-        </Text>
-        <Text variant="bodyStrong">{totalText}</Text>
+        <View style={styles.texts}>
+          <Text variant="subheading" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="bodyStrong">{totalText}</Text>
+        </View>
         <Icon
           name={isExpanded ? 'chevron-up' : 'chevron-down'}
           color="textMuted"
@@ -86,5 +90,13 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     marginVertical: -SPACING.tiny,
   },
-  title: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.small,
+  },
+  title: { flexShrink: 1 },
 });

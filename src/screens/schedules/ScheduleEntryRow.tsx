@@ -9,7 +9,7 @@ import { findMatchContext } from '../../utils/schedules/matchContext';
 import type { ScheduleEntry } from '../../utils/schedules/scheduleEntries';
 import { removeCitationWords } from '../../utils/schedules/scheduleSearch';
 import { formatReference } from '../../utils/sharing/lineDescription';
-import { HighlightedText } from './HighlightedText';
+import { HighlightedText } from '../../components/HighlightedText';
 
 type Props = { entry: ScheduleEntry; query: string; onPress: () => void };
 
@@ -23,6 +23,7 @@ export function ScheduleEntryRow({ entry, query, onPress }: Props): ReactElement
   return (
     <Touchable
       aria-label={`${reference}, ${entry.title}, ${amountText}`}
+      accessibilityLanguage="de"
       onPress={onPress}
       style={styles.row}
     >

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createCivilDraftItems } from '../../../test/civilDraft';
+import { createDraftItems } from '../../../test/draftItems';
 import {
   fill,
   getField,
@@ -31,7 +31,7 @@ async function openCheck(options: Parameters<typeof renderApp>[0] = {}) {
 }
 
 function openChoice() {
-  return openCheck({ storedItems: createCivilDraftItems(APPEAL_CASE) });
+  return openCheck({ storedItems: createDraftItems('civil', APPEAL_CASE) });
 }
 
 /** 10,000 € at 50 %, each side bearing its own costs. */

@@ -2,7 +2,7 @@ import type { SettlementComparison } from '../../utils/fees/settlementCheck/sett
 
 const PLOT_HEIGHT = 112;
 /** Keeps labels and the chart's edge clear of the marker. */
-export const MARKER_CLEARANCE = 7;
+const MARKER_CLEARANCE = 7;
 
 // Upper bounds for the labels of both languages, as multiples of the font size.
 const LINE_LABEL_WIDTH_EM = 6;
@@ -15,7 +15,7 @@ const BASELINE_OFFSET_EM = 0.35;
 /** `y` is the baseline. */
 export type LabelPosition = { x: number; y: number; textAnchor: 'start' | 'middle' | 'end' };
 
-export type ChartLayout = {
+type ChartLayout = {
   height: number;
   plot: { left: number; right: number; top: number; bottom: number };
   lostY: number;

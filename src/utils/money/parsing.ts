@@ -1,4 +1,4 @@
-export const MAXIMUM_FIELD_LENGTH = 30;
+const MAXIMUM_FIELD_LENGTH = 30;
 
 export type ParseErrorCode =
   | 'incomplete'

@@ -10,7 +10,7 @@ import { formatSettlementCheck } from './settlementCheckText';
 function formatSimpleCalculation(calculation: CalculationOf<'simple'>, t: TFunction): Paragraph[] {
   return [
     [formatAmountLine(t('common.subjectValue'), calculation.input.disputeValueCents)],
-    ...formatReport(calculateReport(calculation), t),
+    ...formatReport(calculateReport(calculation), calculation.kind, t),
   ];
 }
 

@@ -117,7 +117,7 @@ function formatCaseFacts(input: CivilInput, t: TFunction): Paragraph {
 export function formatCivilCalculation(calculation: CivilCalculation, t: TFunction): Paragraph[] {
   return [
     formatCaseFacts(calculation.input, t),
-    ...formatReport(calculateCivilCosts(calculation.input, calculation), t),
+    ...formatReport(calculateCivilCosts(calculation.input, calculation), calculation.kind, t),
     ...formatAllocation(calculation, t),
   ];
 }

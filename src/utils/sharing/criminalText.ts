@@ -78,17 +78,12 @@ export function formatCriminalCalculation(
   const { input } = calculation;
   const report = calculateReport(calculation);
   const { figures, note } = describeComparison(calculation, t);
-  // The total excludes court costs, so it is labelled as counsel's fees.
-  const generalTotalLine = formatAmountLine(formatHeading(t('report.total')), report.totalCents);
-  const totalLine = formatAmountLine(formatHeading(t('criminal.total')), report.totalCents);
   return [
     [
       describeCriminalCase(input, t),
       ...input.stages.map(stage => `- ${describeStage(input.procedureType, stage, t)}`),
     ],
-    ...formatReport(report, t).map(paragraph =>
-      paragraph.map(line => (line === generalTotalLine ? totalLine : line)),
-    ),
+    ...formatReport(report, calculation.kind, t),
     [
       formatHeading(t('criminal.comparison.title')),
       ...figures.map(({ label, amountCents }) => formatAmountLine(label, amountCents)),

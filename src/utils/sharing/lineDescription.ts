@@ -5,7 +5,7 @@ import { formatCents, formatNumber, formatPercent, formatRate } from '../money/f
 import { findVvTitle } from '../schedules/vvTexts';
 
 /** A cost line in words. `reference` is empty for a line without a number. */
-export type LineDescription = { reference: string; label: string; detail: string | null };
+type LineDescription = { reference: string; label: string; detail: string | null };
 
 type BasisOf<Kind extends LineBasis['kind']> = Extract<LineBasis, { kind: Kind }>;
 

@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import type { TFunction } from 'i18next';
-import type { Calculation } from '../fees/calculation';
+import type { Calculation, CalculationKind } from '../fees/calculation';
 import type { Stage } from '../fees/invoice/costReport';
 import type { Invoice } from '../fees/invoice/invoice';
 import { listLawVersions } from '../fees/listLawVersions';
@@ -51,7 +51,19 @@ export function getStageTitle(stage: Stage, t: TFunction): string {
   return stage.ending ? `${name} · ${t(`report.ending.${stage.ending}`)}` : name;
 }
 
-export function getInvoiceTitle({ party, role, payer }: Invoice, t: TFunction): string {
-  const name = role === 'substitute' ? t('report.substitute') : t(`report.party.${party}`);
-  return payer === 'treasury' ? t('report.paidByTreasury', { name }) : name;
+function getIssuerName({ party, role }: Invoice, kind: CalculationKind, t: TFunction): string {
+  if (kind === 'criminal') {
+    return t('report.defenceCounsel');
+  }
+  return role === 'substitute' ? t('report.substitute') : t(`report.party.${party}`);
+}
+
+export function getInvoiceTitle(invoice: Invoice, kind: CalculationKind, t: TFunction): string {
+  const name = getIssuerName(invoice, kind, t);
+  return invoice.payer === 'treasury' ? t('report.paidByTreasury', { name }) : name;
+}
+
+/** A defence total excludes court costs, so it is labelled as counsel's fees. */
+export function getTotalLabel(kind: CalculationKind, t: TFunction): string {
+  return t(kind === 'criminal' ? 'criminal.total' : 'report.total');
 }

@@ -1,10 +1,17 @@
 import type { TFunction } from 'i18next';
+import type { CalculationKind } from '../fees/calculation';
 import type { CostLine } from '../fees/invoice/costLine';
 import type { CostReport, Stage } from '../fees/invoice/costReport';
 import type { Invoice } from '../fees/invoice/invoice';
 import { formatCents } from '../money/formatting';
 import { describeLine } from './lineDescription';
-import { describeLawVersion, getInvoiceTitle, getStageTitle, PARTY_ORDER } from './reportLabels';
+import {
+  describeLawVersion,
+  getInvoiceTitle,
+  getStageTitle,
+  getTotalLabel,
+  PARTY_ORDER,
+} from './reportLabels';
 
 // Mail programs use proportional fonts, so the text aligns nothing in columns.
 
@@ -25,8 +32,13 @@ export function formatCostLine(line: CostLine, t: TFunction): string {
   return formatAmountLine(`- ${text}`, line.amountCents);
 }
 
-function formatInvoice(invoice: Invoice, shouldNameLaw: boolean, t: TFunction): Paragraph[] {
-  const title = getInvoiceTitle(invoice, t);
+function formatInvoice(
+  invoice: Invoice,
+  kind: CalculationKind,
+  shouldNameLaw: boolean,
+  t: TFunction,
+): Paragraph[] {
+  const title = getInvoiceTitle(invoice, kind, t);
   const paragraph = [
     shouldNameLaw ? `${title} (${describeLawVersion(invoice.lawVersion, t)})` : title,
     ...invoice.lines.map(line => formatCostLine(line, t)),
@@ -39,16 +51,21 @@ function formatInvoice(invoice: Invoice, shouldNameLaw: boolean, t: TFunction): 
   return [
     paragraph,
     [
-      ...formatInvoice(treasuryInvoice, false, t).flat(),
+      ...formatInvoice(treasuryInvoice, kind, false, t).flat(),
       formatAmountLine(t('report.legalAidDifference'), differenceCents),
     ],
   ];
 }
 
-function formatStage(stage: Stage, shouldNameLaw: boolean, t: TFunction): Paragraph[] {
+function formatStage(
+  stage: Stage,
+  kind: CalculationKind,
+  shouldNameLaw: boolean,
+  t: TFunction,
+): Paragraph[] {
   return [
     [formatAmountLine(formatHeading(getStageTitle(stage, t)), stage.totalCents)],
-    ...stage.invoices.flatMap(invoice => formatInvoice(invoice, shouldNameLaw, t)),
+    ...stage.invoices.flatMap(invoice => formatInvoice(invoice, kind, shouldNameLaw, t)),
   ];
 }
 
@@ -61,13 +78,13 @@ export function hasMixedLawVersions(report: CostReport): boolean {
 }
 
 /** Every stage with its invoices, then the totals and the notes. */
-export function formatReport(report: CostReport, t: TFunction): Paragraph[] {
+export function formatReport(report: CostReport, kind: CalculationKind, t: TFunction): Paragraph[] {
   const shouldNameLaw = hasMixedLawVersions(report);
   const parties = PARTY_ORDER.filter(party => report.partyCents[party] !== 0);
   return [
-    ...report.stages.flatMap(stage => formatStage(stage, shouldNameLaw, t)),
+    ...report.stages.flatMap(stage => formatStage(stage, kind, shouldNameLaw, t)),
     [
-      formatAmountLine(formatHeading(t('report.total')), report.totalCents),
+      formatAmountLine(formatHeading(getTotalLabel(kind, t)), report.totalCents),
       ...(parties.length > 1
         ? parties.map(party =>
             formatAmountLine(t(`report.party.${party}`), report.partyCents[party]),

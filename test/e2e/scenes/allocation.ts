@@ -1,4 +1,4 @@
-import { openCivilDraft } from '../civilDraft';
+import { openDraft } from '../openDraft';
 import type { PreviewApp } from '../previewApp';
 import type { Scene } from '../scene';
 
@@ -21,7 +21,7 @@ const LARGEST_CASE = {
 };
 
 async function openBreakdown(app: PreviewApp, input: object) {
-  await openCivilDraft(app, { disputeValueCents: 1_250_000, instances: [FIRST], ...input });
+  await openDraft(app, 'civil', { disputeValueCents: 1_250_000, instances: [FIRST], ...input });
   await app.press(app.t('report.open'));
 }
 

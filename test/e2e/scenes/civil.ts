@@ -1,5 +1,5 @@
 import type { CivilStep } from '../../../src/utils/forms/civil/civilSteps';
-import { openCivilDraft } from '../civilDraft';
+import { openDraft } from '../openDraft';
 import type { PreviewApp } from '../previewApp';
 import type { Scene } from '../scene';
 
@@ -10,7 +10,7 @@ const REVISION = { level: 'revision', ending: 'judgment' };
 const TRAVEL = { distanceKm: 240, absenceHours: 6, incidentalCents: 1200 };
 
 async function openStep(app: PreviewApp, step: CivilStep, input: object = {}) {
-  await openCivilDraft(app, { disputeValueCents: 1_250_000, instances: [FIRST], ...input });
+  await openDraft(app, 'civil', { disputeValueCents: 1_250_000, instances: [FIRST], ...input });
   await app.press(app.t(`civil.step.${step}`), 'tab');
 }
 

@@ -1,4 +1,4 @@
-import { openCivilDraft } from '../civilDraft';
+import { openDraft } from '../openDraft';
 import type { PreviewApp } from '../previewApp';
 import type { Scene } from '../scene';
 
@@ -27,7 +27,7 @@ async function enterCheck(app: PreviewApp, value: string, offer = '', winProbabi
 }
 
 async function openChoice(app: PreviewApp) {
-  await openCivilDraft(app, APPEAL_CASE);
+  await openDraft(app, 'civil', APPEAL_CASE);
   await app.press(app.t('pro.feature.settlementCheck'));
 }
 

@@ -26,7 +26,7 @@ import { listStageRangeFees, type RangeFee } from './rangeFees';
 type PriceRangeFee = (fee: RangeFee, stage: StageInput) => CostLine[];
 
 /** Gross totals of the same case with every range fee at one point, and as appointed counsel. */
-export type CriminalTotals = AmountRange & { appointedCents: number };
+type CriminalTotals = AmountRange & { appointedCents: number };
 
 export function getStageType(procedureType: ProcedureType, level: StageLevel): StageType {
   if (level === 'preliminary') {

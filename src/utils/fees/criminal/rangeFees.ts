@@ -22,7 +22,7 @@ type StageStructure = {
 };
 
 /** The answers that decide which range fees arise. Chosen amounts are no part of them. */
-export type CriminalStructure = Procedure & {
+type CriminalStructure = Procedure & {
   hasBasicFee: boolean;
   stages: readonly StageStructure[];
 };

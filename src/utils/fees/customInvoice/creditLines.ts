@@ -1,3 +1,4 @@
+import { getLimit } from '../../law/lawData';
 import { LAW_VERSIONS, type LawVersion } from '../../law/lawVersions';
 import { applyRate, convertToThousandths, sumBy } from '../../money/arithmetic';
 import { type CostLine, type RatedValue, sumLineCents } from '../invoice/costLine';
@@ -8,19 +9,10 @@ import { NO_CODE, RANGE_BUSINESS_FEE_CODE } from './feePricing';
 const CREDIT_PROVISION = '§\u00A015a RVG';
 const JOINT_LIMIT_PROVISION = '§\u00A015a Abs.\u00A02 RVG';
 
-type JointLimitRule = {
-  /** "Ganz oder teilweise" since 2025; before, the wording covered partial credits only. */
-  coversFullCredits: boolean;
-  /** Vorbem. 2.3 Abs. 4 and Vorbem. 3 Abs. 4 VV RVG. */
-  maximumRangeCreditCents: number;
-};
-
-/** § 15a Abs. 2 RVG. Before 2021 every credit counted in full (BGH I ZB 55/16). */
-const JOINT_LIMIT_RULES: Record<LawVersion, JointLimitRule | null> = {
-  '2013-08-01': null,
-  '2021-01-01': { coversFullCredits: false, maximumRangeCreditCents: 20_700 },
-  '2025-06-01': { coversFullCredits: true, maximumRangeCreditCents: 22_500 },
-};
+/** Before § 15a Abs. 2 RVG existed, every credit counted in full (BGH I ZB 55/16). */
+const JOINT_LIMIT_SINCE: LawVersion = '2021-01-01';
+/** "Ganz oder teilweise"; the earlier wording covered partial credits only. */
+const JOINT_LIMIT_OF_FULL_CREDITS_SINCE: LawVersion = '2025-06-01';
 
 /** A credit by rate uses the earlier matter's law version and the lower of the two values. */
 function resolveCredit(credit: CreditInput, target: FeeItem, tariff: Tariff): Credit {
@@ -81,12 +73,13 @@ function limitCredits(credits: Credit[], jointCredits: Credit[], limitCents: num
 
 /** § 15a Abs. 2 RVG: Satz 2 for credits by rate, Satz 3 for credits of VV 2302. */
 function applyJointLimits(credits: Credit[], target: FeeItem, tariff: Tariff): Credit[] {
-  const rule = JOINT_LIMIT_RULES[tariff.lawVersion];
-  if (rule === null) {
+  const { lawVersion } = tariff;
+  if (lawVersion < JOINT_LIMIT_SINCE) {
     return credits;
   }
+  const coversFullCredits = lawVersion >= JOINT_LIMIT_OF_FULL_CREDITS_SINCE;
   const valueCredits = credits.filter(
-    credit => credit.rated !== null && (rule.coversFullCredits || !isFullCredit(credit)),
+    credit => credit.rated !== null && (coversFullCredits || !isFullCredit(credit)),
   );
   const rangeCredits = credits.filter(
     credit => credit.rated === null && credit.code === RANGE_BUSINESS_FEE_CODE,
@@ -98,7 +91,11 @@ function applyJointLimits(credits: Credit[], target: FeeItem, tariff: Tariff): C
     limitedCredits = limitCredits(limitedCredits, valueCredits, limitCents);
   }
   if (rangeCredits.length > 1) {
-    limitedCredits = limitCredits(limitedCredits, rangeCredits, rule.maximumRangeCreditCents);
+    limitedCredits = limitCredits(
+      limitedCredits,
+      rangeCredits,
+      getLimit('maximumRangeFeeCreditCents', lawVersion),
+    );
   }
   return limitedCredits;
 }

@@ -4,7 +4,7 @@ import type { LawVersion } from '../../law/lawVersions';
 /** A value is "just above" a bound if it exceeds it by at most this share of its bracket. */
 const WARNING_PERCENT_OF_BRACKET = 5;
 
-export type BracketWarning = {
+type BracketWarning = {
   /** The highest value of the bracket below. */
   boundCents: number;
   excessCents: number;

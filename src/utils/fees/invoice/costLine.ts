@@ -130,5 +130,10 @@ export function createLine(
 }
 
 export function sumLineCents(lines: readonly CostLine[]): number {
-  return lines.reduce((sum, line) => sum + line.amountCents, 0);
+  // An index loop: this runs several times per invoice, and callbacks are slow on Hermes.
+  let sumCents = 0;
+  for (let index = 0; index < lines.length; index++) {
+    sumCents += lines[index]?.amountCents ?? 0;
+  }
+  return sumCents;
 }

@@ -22,6 +22,7 @@ export const report = {
     opponent: 'Gegnerischer Anwalt',
     court: 'Gericht',
   },
+  defenceCounsel: 'Verteidiger',
   substitute: 'Terminsvertreter',
   paidByTreasury: '{{name}}, aus der Staatskasse',
   stage: {

@@ -24,6 +24,7 @@ export const report: typeof german = {
     opponent: 'Opposing lawyer',
     court: 'Court',
   },
+  defenceCounsel: 'Defence counsel',
   substitute: 'Substitute lawyer',
   paidByTreasury: '{{name}}, paid by the treasury',
   stage: {

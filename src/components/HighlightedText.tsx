@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../context/theme/theme';
-import { splitAtMatches } from '../../utils/search/highlight';
+import { Text } from './Text';
+import { createThemedStyles } from '../context/theme/theme';
+import { splitAtMatches } from '../utils/search/highlight';
 
 type Props = Omit<ComponentProps<typeof Text>, 'children'> & { text: string; query: string };
 
