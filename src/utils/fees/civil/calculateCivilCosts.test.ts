@@ -67,6 +67,22 @@ describe('lawyer fees', () => {
       ['3201'],
     ],
     [
+      'a settlement before the grounds despite three hearings',
+      {
+        ...APPEAL,
+        ending: 'settlement',
+        isTerminatedBeforeGrounds: true,
+        hearingCount: 3,
+        hasExtensiveEvidence: true,
+      },
+      ['3200', '3202', '1004'],
+    ],
+    [
+      'a default before the grounds despite two hearings',
+      { ...APPEAL, ending: 'default', isTerminatedBeforeGrounds: true, hearingCount: 2 },
+      ['3200', '3203'],
+    ],
+    [
       'extensive evidence in two hearings',
       { ...FIRST, hearingCount: 2, hasExtensiveEvidence: true },
       ['3100', '3104'],

@@ -74,7 +74,7 @@ type HearingFeeKind = 'hearing' | 'defaultHearing';
 
 /** Versäumnisurteil: VV 3105, 3203 and 3211 cover a single hearing that one side misses. */
 function getDefaultHearingFeeKind(instance: InstanceInput, side: Side): HearingFeeKind | null {
-  if (instance.hearingCount > 1) {
+  if (getHeldHearingCount(instance) > 1) {
     return 'hearing';
   }
   if (side === instance.defaultingParty) {

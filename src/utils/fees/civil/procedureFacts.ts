@@ -1,8 +1,7 @@
 import type { Side } from '../invoice/invoice';
 import type { CivilInput, InstanceInput } from './civilInput';
 
-// What follows from the input for both the lawyers' fees and the court's. Each function ignores a
-// field that does not apply to the instance's ending.
+// What follows from the input for both the lawyers' fees and the court's.
 
 export function getOtherSide(side: Side): Side {
   return side === 'own' ? 'opponent' : 'own';
@@ -48,7 +47,7 @@ export function isEndedBeforeGrounds(instance: InstanceInput): boolean {
 
 /** A rejection order and an ending before the grounds imply that no hearing took place. */
 export function getHeldHearingCount(instance: InstanceInput): number {
-  return instance.ending === 'rejectionOrder' || isEndedBeforeGrounds(instance)
+  return instance.ending === 'rejectionOrder' || instance.isTerminatedBeforeGrounds
     ? 0
     : instance.hearingCount;
 }

@@ -78,6 +78,10 @@ test.each([
   ['both bounds of a range', { feeOverridesCents: { 4100: 4800, 4106: 34_800 } }],
   ['an amount for a fee that does not arise', { feeOverridesCents: { 4130: 1 } }],
   ['any amount from appointed counsel', { isAppointed: true, feeOverridesCents: { 4100: 1 } }],
+  [
+    'an amount for a trial day of an investigation',
+    { stages: [{ level: 'preliminary', hearingDayCount: 1, hearingDayFeesCents: [9000] }] },
+  ],
   ['an appeal without a court', { court: undefined, stages: [{ level: 'appeal' }] }],
 ])('accepts %s', (_title, fields) => {
   expect(listIssues(criminalCalculationSchema, createCalculation(fields))).toEqual([]);

@@ -60,7 +60,12 @@ function findStageIssues(input: CriminalInput, stage: StageInput, index: number)
 function findDayFeeIssues(stage: StageInput, stageIndex: number, fees: RangeFee[]): FieldIssue[] {
   const { hearingDayFeesCents = [] } = stage;
   const dayFees = fees.filter(fee => fee.firstDayIndex !== null);
-  if (hearingDayFeesCents.length > sumBy(dayFees, fee => fee.quantity)) {
+  // The trial days of an investigation earn no fee, so their amounts have no effect either.
+  const dayCount = Math.max(
+    stage.hearingDayCount,
+    sumBy(dayFees, fee => fee.quantity),
+  );
+  if (hearingDayFeesCents.length > dayCount) {
     return [createStageIssue(stageIndex, 'hearingDayFeesCents', 'moreDayFeesThanDays')];
   }
   // All days of a stage share one code, and so one range.
