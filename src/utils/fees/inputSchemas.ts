@@ -19,6 +19,9 @@ export function hasAtMostDecimals(value: number, decimalCount: number): boolean 
   return Number(value.toFixed(decimalCount)) === value;
 }
 
+/** A boolean that defaults to false. */
+export const flagSchema = v.optional(v.boolean(), false);
+
 export const lawVersionSchema = v.picklist(LAW_VERSIONS);
 
 export const vatRateSchema = v.pipe(

@@ -221,12 +221,15 @@ describe('for any valid case', () => {
     );
   });
 
-  test('every figure is an integer, and none is -0', () => {
+  test.each([
+    ['is an integer', (value: number) => Number.isSafeInteger(value)],
+    ['differs from -0', (value: number) => !Object.is(value, -0)],
+  ])('every figure %s', (_title, isValid) => {
     fc.assert(
       fc.property(civilCalculationArbitrary, calculation => {
         const invalidKeys: string[] = [];
         JSON.stringify(allocateCosts(calculation.input, calculation), (key, value) => {
-          if (typeof value === 'number' && (!Number.isSafeInteger(value) || Object.is(value, -0))) {
+          if (typeof value === 'number' && !isValid(value)) {
             invalidKeys.push(key);
           }
           return value;

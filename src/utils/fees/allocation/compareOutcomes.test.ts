@@ -26,17 +26,14 @@ test('returns null without an instance', () => {
   expect(compareCase({ outOfCourt: {}, instances: [] })).toBeNull();
 });
 
-test('a settled case keeps its cost rule but not its additional value', () => {
-  const instances = [
-    {
-      ...FIRST,
-      ending: 'settlement',
-      extraSettlementValueCents: 500_000,
-      costRule: createQuotaRule(30),
-    },
-  ];
+test.each([
+  ['keeps its cost rule', { costRule: createQuotaRule(30) }, 172_853],
+  ['drops its additional value', { extraSettlementValueCents: 500_000 }, 288_088],
+  ['drops its contested cost decision', { hasContestedCostDecision: true }, 288_088],
+])('a settled case %s', (_title, fields, expectedCents) => {
+  const instances = [{ ...FIRST, ending: 'settlement', ...fields }];
 
-  expect(compareCase({ instances })?.settledBurdenCents).toBe(172_853);
+  expect(compareCase({ instances })?.settledBurdenCents).toBe(expectedCents);
 });
 
 test('the outcome replaces the cost rule of every earlier stage', () => {

@@ -72,11 +72,11 @@ export function compareOutcomes(
   input: CivilInput,
   options: CalculationOptions,
 ): OutcomeComparison | null {
-  const last = input.instances[input.instances.length - 1];
-  if (!last) {
+  const lastInstance = input.instances[input.instances.length - 1];
+  if (!lastInstance) {
     return null;
   }
-  const isSettled = last.ending === 'settlement' && !isPartialSettlement(last);
-  const agreedRule = isSettled ? last.costRule : undefined;
+  const isSettled = lastInstance.ending === 'settlement' && !isPartialSettlement(lastInstance);
+  const agreedRule = isSettled ? lastInstance.costRule : undefined;
   return calculateOutcomeBurdens(input, options, agreedRule ?? EACH_BEARS_OWN_COSTS);
 }

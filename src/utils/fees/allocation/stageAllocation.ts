@@ -95,8 +95,8 @@ function allocateCourtCosts(
   const waivedCents = { own: 0, opponent: 0 };
   for (const side of [payer, otherSide]) {
     const coveredCents = side === payer ? advance.totalCents - surplusCents : appliedCents;
-    const uncovered = input[side].hasLegalAid ? waivedCents : outstandingCents;
-    uncovered[side] = shareCents[side] - coveredCents;
+    const uncoveredCents = input[side].hasLegalAid ? waivedCents : outstandingCents;
+    uncoveredCents[side] = shareCents[side] - coveredCents;
   }
 
   return {

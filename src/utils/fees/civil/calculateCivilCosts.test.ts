@@ -225,13 +225,18 @@ describe('for any valid case', () => {
     return Math.max(...feesCents, 1500);
   }
 
-  test('the lines sum to each invoice and to the total', () => {
+  test('the lines sum to the total of the report', () => {
     assertProperty(report => {
       const lines = report.stages
         .flatMap(stage => stage.invoices)
         .flatMap(invoice => invoice.lines);
 
       expect(sumLineCents(lines)).toBe(report.totalCents);
+    });
+  });
+
+  test('the lines sum to the total of their invoice', () => {
+    assertProperty(report => {
       expect(
         listInvoices(report).filter(invoice => sumLineCents(invoice.lines) !== invoice.totalCents),
       ).toEqual([]);

@@ -1,5 +1,3 @@
-import { getScheduleAmount } from '../../law/schedules';
-import { convertToThousandths } from '../../money/arithmetic';
 import type { CalculationOptions } from '../inputSchemas';
 import {
   buildReport,
@@ -8,23 +6,22 @@ import {
   type ReportNote,
   type Stage,
 } from '../invoice/costReport';
-import type { CivilInput, InstanceInput, OutOfCourtInput, PaymentOrderInput } from './civilInput';
+import type { CivilInput, InstanceInput, PaymentOrderInput } from './civilInput';
 import { buildInstanceCourtInvoice, buildPaymentOrderCourtInvoice } from './courtInvoices';
 import {
   buildInstanceInvoices,
   buildOutOfCourtInvoice,
   buildPaymentOrderInvoices,
 } from './lawyerInvoices';
-
-/** Schwellengebühr (Anm. 1 to VV 2300): a higher rate requires extensive or difficult work. */
-function isAboveThreshold({ businessFeeRate, lawVersion }: OutOfCourtInput): boolean {
-  const { thresholdRateThousandths } = getScheduleAmount('VV', '2300', lawVersion, 'rateRange');
-  return convertToThousandths(businessFeeRate) > (thresholdRateThousandths ?? Infinity);
-}
+import { isBusinessFeeAboveThreshold } from './operatingFees';
 
 function listNotes(input: CivilInput, stages: Stage[]): ReportNote[] {
+  const { outOfCourt } = input;
   const notes: ReportNote[] = [];
-  if (input.outOfCourt && isAboveThreshold(input.outOfCourt)) {
+  if (
+    outOfCourt &&
+    isBusinessFeeAboveThreshold(outOfCourt.businessFeeRate, outOfCourt.lawVersion)
+  ) {
     notes.push('businessFeeAboveThreshold');
   }
   if (stages.some(stage => stage.invoices.some(invoice => invoice.legalAid))) {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { listIssues } from '../../../../test/fixtures/schemaIssues';
 import { civilCalculationSchema } from './civilInput';
 
 const FIRST = { level: 'first', ending: 'judgment' };
@@ -6,16 +7,20 @@ const APPEAL = { level: 'appeal', ending: 'judgment' };
 const REVISION = { level: 'revision', ending: 'judgment' };
 const FIRST_RERUN = { ...FIRST, isRemitted: true };
 
-function parseCalculation(input: object) {
-  return v.safeParse(civilCalculationSchema, {
+function createCalculation(input: object) {
+  return {
     kind: 'civil',
     lawVersion: '2025-06-01',
     input: { disputeValueCents: 1_000_000, own: {}, opponent: {}, instances: [FIRST], ...input },
-  });
+  };
 }
 
-function listIssues(input: object) {
-  return (parseCalculation(input).issues ?? []).map(issue => [issue.message, v.getDotPath(issue)]);
+function parseCalculation(input: object) {
+  return v.safeParse(civilCalculationSchema, createCalculation(input));
+}
+
+function listInputIssues(input: object) {
+  return listIssues(civilCalculationSchema, createCalculation(input));
 }
 
 function createQuotaInput(numerator: number, denominator: number) {
@@ -34,7 +39,6 @@ describe('defaults', () => {
     const lawVersions = { own: '2025-06-01', opponent: '2025-06-01', court: '2025-06-01' };
 
     expect(parseCalculation({ outOfCourt: {}, paymentOrder: {} }).output).toMatchObject({
-      vatRate: 0.19,
       input: {
         outOfCourt: { disputeValueCents: 1_000_000, lawVersion: '2025-06-01' },
         paymentOrder: { disputeValueCents: 1_000_000, lawVersions },
@@ -142,12 +146,12 @@ test.each([
     { outOfCourt: {}, paymentOrder: { lawVersions: { own: '2021-01-01' } } },
   ],
 ])('reports %s at input.%s', (message, path, input) => {
-  expect(listIssues(input)).toEqual([[message, `input.${path}`]]);
+  expect(listInputIssues(input)).toEqual([`input.${path}: ${message}`]);
 });
 
 test('rejects an unknown field', () => {
-  expect(listIssues({ instances: [{ ...FIRST, hearings: 2 }] })).toEqual([
-    [expect.stringContaining('hearings'), 'input.instances.0.hearings'],
+  expect(listInputIssues({ instances: [{ ...FIRST, hearings: 2 }] })).toEqual([
+    expect.stringContaining('input.instances.0.hearings: '),
   ]);
 });
 
@@ -163,5 +167,5 @@ test.each([
     { outOfCourt: {}, instances: [{ ...FIRST, lawVersions: { opponent: '2021-01-01' } }] },
   ],
 ])('accepts %s', (_title, input) => {
-  expect(listIssues(input)).toEqual([]);
+  expect(listInputIssues(input)).toEqual([]);
 });

@@ -7,6 +7,7 @@ import {
   amountCentsSchema,
   clientCountSchema,
   countSchema,
+  flagSchema,
   hasAtMostDecimals,
   hearingCountSchema,
   lawVersionSchema,
@@ -22,7 +23,6 @@ const DEFAULT_BUSINESS_FEE_RATE = 1.3;
 const MAXIMUM_QUOTA_DENOMINATOR = 30_000_000;
 const BUSINESS_FEE_RANGE = getScheduleAmount('VV', '2300', LATEST_LAW_VERSION, 'rateRange');
 
-const flagSchema = v.optional(v.boolean(), false);
 const sideSchema = v.optional(v.picklist(['own', 'opponent']), 'opponent');
 
 const quotaSchema = v.pipe(

@@ -19,7 +19,7 @@ type BranchCodes = {
   settlementCourtFee: string | null;
 };
 
-const CIVIL: BranchCodes = {
+const CIVIL_CODES: BranchCodes = {
   lawyer: {
     first: {
       proceedings: '3100',
@@ -52,11 +52,11 @@ const CIVIL: BranchCodes = {
   settlementCourtFee: '1900',
 };
 
-const LABOUR: BranchCodes = {
+const LABOUR_CODES: BranchCodes = {
   lawyer: {
-    ...CIVIL.lawyer,
+    ...CIVIL_CODES.lawyer,
     // VV 3208 and 3209 are reserved for lawyers admitted to the Bundesgerichtshof.
-    revision: { ...CIVIL.lawyer.revision, proceedings: '3206', reducedProceedings: '3207' },
+    revision: { ...CIVIL_CODES.lawyer.revision, proceedings: '3206', reducedProceedings: '3207' },
   },
   court: {
     first: { type: 'labourCourtFee', general: '8210', reduced: '8211', beforeGrounds: '8211' },
@@ -67,16 +67,16 @@ const LABOUR: BranchCodes = {
   settlementCourtFee: null,
 };
 
-const ONLINE: BranchCodes = {
-  ...CIVIL,
+const ONLINE_CODES: BranchCodes = {
+  ...CIVIL_CODES,
   court: {
-    ...CIVIL.court,
+    ...CIVIL_CODES.court,
     first: { type: 'onlineCourtFee', general: '1216', reduced: '1217', beforeGrounds: '1217' },
   },
 };
 
 export const CODES_BY_BRANCH: Record<CourtBranch, BranchCodes> = {
-  civil: CIVIL,
-  labour: LABOUR,
-  online: ONLINE,
+  civil: CIVIL_CODES,
+  labour: LABOUR_CODES,
+  online: ONLINE_CODES,
 };

@@ -40,11 +40,11 @@ export function findLapseProvision(branch: CourtBranch, instance: InstanceInput)
   }
   const hasContestedHearing = instance.hearingCount > 0 && instance.isHearingContested;
   // Unlike KV 8211, the lapse on a withdrawal has no exception for a cost decision.
-  const endsUncontested = instance.ending === 'withdrawal' || isCourtFeeReduced(instance);
+  const isEndingUncontested = instance.ending === 'withdrawal' || isCourtFeeReduced(instance);
   return instance.level === 'first' &&
     !instance.isRemitted &&
     !hasContestedHearing &&
-    endsUncontested
+    isEndingUncontested
     ? 'Anm.\u00A02 zu KV\u00A08210'
     : null;
 }

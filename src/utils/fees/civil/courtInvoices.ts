@@ -122,13 +122,18 @@ function createSettlementLines(input: CivilInput, instance: InstanceInput): Cost
   const tariff = getTariff(instance);
   const extraValueCents = getExtraValueCents(instance);
   const line = createScheduleLine('courtSettlementFee', code, tariff, extraValueCents);
-  const generalRate = getRateThousandths('KV', getChargedCode(input, instance), tariff.lawVersion);
+  const generalRateThousandths = getRateThousandths(
+    'KV',
+    getChargedCode(input, instance),
+    tariff.lawVersion,
+  );
   const generalValueCents = instance.isRemitted
     ? Math.max(instance.disputeValueCents, getChargedValueCents(input, instance))
     : instance.disputeValueCents;
   const capLine = createCapLine(
-    calculateFeeCents(rateValue(tariff, generalRate, generalValueCents)) + line.amountCents,
-    rateValue(tariff, generalRate, generalValueCents + extraValueCents),
+    calculateFeeCents(rateValue(tariff, generalRateThousandths, generalValueCents)) +
+      line.amountCents,
+    rateValue(tariff, generalRateThousandths, generalValueCents + extraValueCents),
   );
   return capLine ? [line, capLine] : [line];
 }

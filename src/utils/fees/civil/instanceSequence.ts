@@ -19,15 +19,15 @@ const REMITTING_ENDINGS: Ending[] = ['judgment', 'default'];
  * the case (§§ 538, 563 ZPO).
  */
 export function getNextInstanceOptions(instances: readonly InstanceSummary[]): InstanceOption[] {
-  const last = instances[instances.length - 1];
-  if (!last) {
+  const lastInstance = instances[instances.length - 1];
+  if (!lastInstance) {
     return [{ level: 'first', isRemitted: false }];
   }
   if (instances.length >= MAXIMUM_INSTANCE_COUNT) {
     return [];
   }
-  const ending = last.isPartialSettlement ? 'judgment' : last.ending;
-  const levelIndex = INSTANCE_LEVELS.indexOf(last.level);
+  const ending = lastInstance.isPartialSettlement ? 'judgment' : lastInstance.ending;
+  const levelIndex = INSTANCE_LEVELS.indexOf(lastInstance.level);
   const appealLevels = APPEALABLE_ENDINGS.includes(ending)
     ? INSTANCE_LEVELS.slice(levelIndex + 1)
     : [];

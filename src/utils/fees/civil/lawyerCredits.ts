@@ -1,7 +1,11 @@
 import { getLimit } from '../../law/lawData';
-import { applyRate } from '../../money/arithmetic';
 import type { CostLine, LineType } from '../invoice/costLine';
-import { createCreditLine, type Credit, rateValue } from '../invoice/feeLines';
+import {
+  calculateUnboundedCents,
+  createCreditLine,
+  type Credit,
+  rateValue,
+} from '../invoice/feeLines';
 import type { Side } from '../invoice/invoice';
 import type { CivilInput, InstanceInput } from './civilInput';
 import {
@@ -35,7 +39,7 @@ function createCredit(
     rateThousandths,
     Math.min(earlierFee.valueCents, target.fee.valueCents),
   );
-  const amountCents = applyRate(rated.fullFeeCents, rateThousandths);
+  const amountCents = calculateUnboundedCents(rated);
   return { type, code: earlierFee.code, provision, rated, amountCents };
 }
 

@@ -1,5 +1,5 @@
 import type { LawVersion } from '../../law/lawVersions';
-import { getRateThousandths } from '../../law/schedules';
+import { getRateThousandths, getScheduleAmount } from '../../law/schedules';
 import { convertToThousandths } from '../../money/arithmetic';
 import type { CostLine, LineType } from '../invoice/costLine';
 import { calculateClientIncreaseThousandths, createRateLine } from '../invoice/feeLines';
@@ -47,6 +47,12 @@ export function getBusinessFee(input: CivilInput, outOfCourt: OutOfCourtInput): 
     increaseThousandths: calculateClientIncreaseThousandths(input.own.clientCount, lawVersion),
     valueCents: outOfCourt.disputeValueCents,
   };
+}
+
+/** Schwellengebühr (Anm. 1 to VV 2300): a higher rate requires extensive or difficult work. */
+export function isBusinessFeeAboveThreshold(rate: number, lawVersion: LawVersion): boolean {
+  const { thresholdRateThousandths } = getScheduleAmount('VV', '2300', lawVersion, 'rateRange');
+  return convertToThousandths(rate) > (thresholdRateThousandths ?? Infinity);
 }
 
 function getCourtStageFee(

@@ -61,7 +61,16 @@ describe('proceedings and hearing day fees', () => {
     ]);
   });
 
-  test('the basic fee arises once, with the surcharge of the first stage', () => {
+  test('the basic fee arises in the first stage only', () => {
+    const stages = [{ level: 'preliminary' }, { level: 'first' }];
+    expect(listLines({ hasBasicFee: true, stages })).toEqual([
+      '4100 24000',
+      '4104 19800',
+      '4106 19800',
+    ]);
+  });
+
+  test('detention raises every range fee of its own stage', () => {
     const stages = [{ level: 'preliminary', isDetained: true }, { level: 'first' }];
     expect(listLines({ hasBasicFee: true, stages })).toEqual([
       '4101 29400',
@@ -124,13 +133,16 @@ describe('length surcharges', () => {
 });
 
 describe('chosen amounts', () => {
-  test('a day takes its own amount, else that of its code, and equal days share a line', () => {
-    const stage = { level: 'first', hearingDayCount: 5, hearingDayFeesCents: [9000, 9000, null] };
-    expect(listLines({ feeOverridesCents: { 4108: 40_000 }, stages: [stage] })).toEqual([
-      '4106 19800',
-      '4108 18000',
-      '4108 120000',
-    ]);
+  test.each([
+    ['a day prefers its own amount to that of its code', 1, [9000], ['4108 9000']],
+    ['a day with null takes the amount of its code', 1, [null], ['4108 40000']],
+    ['a day past the list takes the amount of its code', 2, [9000], ['4108 9000', '4108 40000']],
+    ['consecutive days of equal amount share a line', 2, [9000, 9000], ['4108 18000']],
+  ])('%s', (_title, hearingDayCount, hearingDayFeesCents, expectedLines) => {
+    const stages = [{ level: 'first', hearingDayCount, hearingDayFeesCents }];
+    expect(listLines({ feeOverridesCents: { 4108: 40_000 }, stages }).slice(1)).toEqual(
+      expectedLines,
+    );
   });
 
   test('appointed counsel earns the table amount regardless', () => {
@@ -161,15 +173,20 @@ describe('confiscation fee', () => {
   const createStages = (...levels: string[]) =>
     levels.map(level => ({ level, hasConfiscationFee: true }));
 
-  test('arises once up to the first instance, and again in the second', () => {
-    const stages = createStages('preliminary', 'first', 'appeal');
-    expect(listLines({ confiscationValueCents: 1_000_000, stages })).toEqual([
-      '4104 19800',
-      '4142 65200',
-      '4106 19800',
-      '4124 38350',
-      '4142 65200',
-    ]);
+  test.each([
+    [
+      'once for the investigation and the first instance',
+      ['preliminary', 'first'],
+      ['4104 19800', '4142 65200', '4106 19800'],
+    ],
+    [
+      'again on appeal',
+      ['first', 'appeal'],
+      ['4106 19800', '4142 65200', '4124 38350', '4142 65200'],
+    ],
+  ])('arises %s', (_title, levels, expectedLines) => {
+    const stages = createStages(...levels);
+    expect(listLines({ confiscationValueCents: 1_000_000, stages })).toEqual(expectedLines);
   });
 
   test.each([
@@ -192,7 +209,7 @@ describe('confiscation fee', () => {
 });
 
 describe('expenses', () => {
-  test('file inspection is billed in the first stage, with colour pages counted separately', () => {
+  test('file inspection is billed in the first stage', () => {
     const fileInspection = { pageCount: 60, colorPageCount: 55, hasShippingFee: true };
     const stages = [{ level: 'preliminary' }, { level: 'first' }];
     expect(listLines({ fileInspection, stages })).toEqual([

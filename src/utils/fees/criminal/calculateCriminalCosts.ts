@@ -96,14 +96,14 @@ export function compareCriminalTotals(
   input: CriminalInput,
   options: CalculationOptions,
 ): CriminalTotals {
-  const calculateTotalAt = (point: keyof AmountRange): number =>
+  const calculateTotalCentsAt = (point: keyof AmountRange): number =>
     buildDefenceReport({ ...input, isAppointed: false }, options.vatRate, fee => [
       createRangeLine(fee.lineType, fee.code, fee, fee.quantity, fee[point]),
     ]).totalCents;
   return {
-    minimumCents: calculateTotalAt('minimumCents'),
-    midpointCents: calculateTotalAt('midpointCents'),
-    maximumCents: calculateTotalAt('maximumCents'),
+    minimumCents: calculateTotalCentsAt('minimumCents'),
+    midpointCents: calculateTotalCentsAt('midpointCents'),
+    maximumCents: calculateTotalCentsAt('maximumCents'),
     appointedCents: calculateCriminalCosts({ ...input, isAppointed: true }, options).totalCents,
   };
 }

@@ -4,6 +4,7 @@ import { calculationEntries } from '../calculationEntries';
 import { checkFields } from '../fieldIssues';
 import {
   amountCentsSchema,
+  flagSchema,
   hasAtMostDecimals,
   hearingCountSchema,
   lawVersionSchema,
@@ -26,7 +27,6 @@ const midpointPercentSchema = v.pipe(
 );
 
 const hearingCountOrZeroSchema = v.optional(hearingCountSchema, 0);
-const flagSchema = v.optional(v.boolean(), false);
 
 const stageSchema = v.strictObject({
   level: v.picklist(STAGE_LEVELS),

@@ -26,7 +26,7 @@ export function dependsOnCourt({
 }
 
 /** The court or the fine is required only where a fee depends on it. */
-function findMissingAnswerIssues(input: CriminalInput): FieldIssue[] {
+function findMissingFieldIssues(input: CriminalInput): FieldIssue[] {
   const { procedureType, court, fineCents, stages } = input;
   if (procedureType === 'regulatory') {
     return stages.some(dependsOnFine) && fineCents === undefined
@@ -105,10 +105,10 @@ function findAmountIssues(input: CriminalInput, stage: StageInput, index: number
   return [...overrideIssues, ...chosenFeeIssues, ...findDayFeeIssues(stage, index, fees)];
 }
 
-/** Amounts are checked last, because their ranges follow from the other answers. */
+/** Amounts are checked last, because their ranges follow from the other fields. */
 export function findCriminalIssues(input: CriminalInput): FieldIssue[] {
   const structureIssues = [
-    ...findMissingAnswerIssues(input),
+    ...findMissingFieldIssues(input),
     ...input.stages.flatMap((stage, index) => findStageIssues(input, stage, index)),
   ];
   if (structureIssues.length > 0 || input.isAppointed) {

@@ -10,7 +10,7 @@ export type ProcedureType = (typeof PROCEDURE_TYPES)[number];
 export type CriminalCourt = (typeof CRIMINAL_COURTS)[number];
 export type StageLevel = (typeof STAGE_LEVELS)[number];
 
-/** The answers about the whole case that select fee codes. */
+/** The input fields about the whole case that select fee codes. */
 export type Procedure = { procedureType: ProcedureType; court?: CriminalCourt; fineCents?: number };
 
 type StageKey = { level: StageLevel; lawVersion: LawVersion };

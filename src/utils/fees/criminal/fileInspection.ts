@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import type { LawVersion } from '../../law/lawVersions';
 import { getScheduleAmount } from '../../law/schedules';
-import { pageCountSchema } from '../inputSchemas';
+import { flagSchema, pageCountSchema } from '../inputSchemas';
 import { type CostLine, createLine } from '../invoice/costLine';
 import { createCopyLines } from '../invoice/expenseLines';
 
 export const fileInspectionSchema = v.strictObject({
   pageCount: v.optional(pageCountSchema, 0),
   colorPageCount: v.optional(pageCountSchema, 0),
-  hasShippingFee: v.optional(v.boolean(), false),
+  hasShippingFee: flagSchema,
 });
 
 export type FileInspection = v.InferOutput<typeof fileInspectionSchema>;

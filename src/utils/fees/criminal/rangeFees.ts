@@ -21,7 +21,7 @@ type StageStructure = {
   isDetained: boolean;
 };
 
-/** The answers that decide which range fees arise. Chosen amounts are no part of them. */
+/** The input fields that decide which range fees arise. Chosen amounts are no part of them. */
 type CriminalStructure = Procedure & {
   hasBasicFee: boolean;
   stages: readonly StageStructure[];

@@ -140,13 +140,12 @@ describe('the joint limit of § 15a Abs. 2 RVG', () => {
   });
 });
 
-test("a consultation has no schedule number and carries the user's description", () => {
+test.each([
+  ['has no schedule number', { schedule: null, amountCents: 19_000 }],
+  ['keeps its description', { basis: { description: 'Erstberatung, § 34 RVG' } }],
+])('a consultation %s', (_title, expected) => {
   const items = [{ code: '', amountCents: 19_000, description: 'Erstberatung, § 34 RVG' }];
-  expect(listLines({ items })[0]).toMatchObject({
-    schedule: null,
-    amountCents: 19_000,
-    basis: { description: 'Erstberatung, § 34 RVG' },
-  });
+  expect(listLines({ items })[0]).toMatchObject(expected);
 });
 
 test('VV 7001 replaces VV 7002', () => {
@@ -154,21 +153,31 @@ test('VV 7001 replaces VV 7002', () => {
   expect(listLines({ items }).map(line => line.code)).toEqual(['3100', '7001', '7008']);
 });
 
-test("VAT-free disbursements and advances follow VAT, with the user's description", () => {
-  const lines = listLines({
+describe('disbursements and advances', () => {
+  const input = {
     items: [PROCEEDINGS_ITEM],
     disbursements: [
       { description: 'Gerichtskosten', amountCents: 84_900, isVatFree: true },
       { description: ' Registerauskunft ', amountCents: 1000 },
     ],
     advances: [{ description: 'Zahlung vom 3.2.', amountCents: 50_000 }],
+  };
+
+  test('follow the VAT line unless they are taxable', () => {
+    expect(listLines(input).slice(2)).toMatchObject([
+      { type: 'disbursement' },
+      { type: 'vat', basis: { baseCents: 87_760 } },
+      { type: 'vatFreeDisbursement' },
+      { type: 'advanceReceived', amountCents: -50_000 },
+    ]);
   });
-  expect(lines.slice(2)).toMatchObject([
-    { type: 'disbursement', basis: { description: 'Registerauskunft' } },
-    { type: 'vat', basis: { baseCents: 87_760 } },
-    { type: 'vatFreeDisbursement', basis: { description: 'Gerichtskosten' } },
-    { type: 'advanceReceived', amountCents: -50_000, basis: { description: 'Zahlung vom 3.2.' } },
-  ]);
+
+  test('keep their trimmed descriptions', () => {
+    const descriptions = listLines(input).flatMap(({ basis }) =>
+      basis.kind === 'entered' ? [basis.description] : [],
+    );
+    expect(descriptions).toEqual(['Registerauskunft', 'Gerichtskosten', 'Zahlung vom 3.2.']);
+  });
 });
 
 test.each([

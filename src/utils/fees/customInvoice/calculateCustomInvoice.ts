@@ -1,6 +1,8 @@
+import type { LawVersion } from '../../law/lawVersions';
+import { isBusinessFeeAboveThreshold } from '../civil/operatingFees';
 import { createFileInspectionLines } from '../criminal/fileInspection';
 import type { CalculationOptions } from '../inputSchemas';
-import { type CostLine, createLine, type LineType } from '../invoice/costLine';
+import { type CostLine, createEnteredLine } from '../invoice/costLine';
 import { buildReport, buildStage, type CostReport, type ReportNote } from '../invoice/costReport';
 import { createTravelLines } from '../invoice/expenseLines';
 import { buildLawyerInvoice, type Invoice } from '../invoice/invoice';
@@ -17,10 +19,6 @@ export type ItemizedInvoice = Omit<PricedInvoice, 'pricedItems'> & {
   invoice: Invoice;
   notes: ReportNote[];
 };
-
-function createEnteredLine(type: LineType, amountCents: number, description: string): CostLine {
-  return createLine(type, null, '', amountCents, { kind: 'entered', description });
-}
 
 function createDisbursementLines(input: CustomInvoiceInput, isVatFree: boolean): CostLine[] {
   const type = isVatFree ? 'vatFreeDisbursement' : 'disbursement';
@@ -68,12 +66,12 @@ function buildInvoice(
   return { ...invoice, lines };
 }
 
-function listNotes(pricedItems: PricedItem[]): ReportNote[] {
-  const isAboveThreshold = pricedItems.some(
-    ({ item, pricing }) =>
-      item.code === BUSINESS_FEE_CODE &&
-      pricing.kind === 'rate' &&
-      (item.rate ?? 0) > pricing.defaultRate,
+function listNotes(input: CustomInvoiceInput, lawVersion: LawVersion): ReportNote[] {
+  const isAboveThreshold = input.items.some(
+    ({ code, rate }) =>
+      code === BUSINESS_FEE_CODE &&
+      rate !== undefined &&
+      isBusinessFeeAboveThreshold(rate, lawVersion),
   );
   return isAboveThreshold ? ['businessFeeAboveThreshold'] : [];
 }
@@ -88,7 +86,7 @@ export function itemizeCustomInvoice(
 ): ItemizedInvoice {
   const { pricedItems, creditLines, capLines } = priceInvoiceItems(input, options.lawVersion);
   const invoice = buildInvoice(input, pricedItems, options);
-  return { invoice, creditLines, capLines, notes: listNotes(pricedItems) };
+  return { invoice, creditLines, capLines, notes: listNotes(input, options.lawVersion) };
 }
 
 /** The invoice as a report of one stage. */

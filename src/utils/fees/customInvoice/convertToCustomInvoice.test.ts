@@ -54,7 +54,7 @@ test('the copy joins trial days of equal amount', () => {
   ]);
 });
 
-test('the copy keeps rates, the credit and both caps editable', () => {
+describe('the copy of a settlement with an additional value', () => {
   const calculation = v.parse(civilCalculationSchema, {
     kind: 'civil',
     lawVersion: '2025-06-01',
@@ -65,16 +65,29 @@ test('the copy keeps rates, the credit and both caps editable', () => {
       instances: [{ level: 'first', ending: 'settlement', extraSettlementValueCents: 500_000 }],
     },
   });
-  expect(listOwnInvoices(calculation).map(convertToCustomInvoice)[1]).toMatchObject({
-    clientCount: 3,
-    items: [
+  const copy = listOwnInvoices(calculation).map(convertToCustomInvoice)[1];
+
+  test('keeps the client count', () => {
+    expect(copy?.clientCount).toBe(3);
+  });
+
+  test('keeps each value and rate', () => {
+    expect(copy?.items).toMatchObject([
       { code: '3100', valueCents: 1_000_000, rate: 1.3, hasClientIncrease: true },
       { code: '3101', valueCents: 500_000, rate: 0.8, hasClientIncrease: true },
       { code: '3104', valueCents: 1_500_000, rate: 1.2, hasClientIncrease: false },
       { code: '1003' },
       { code: '1000' },
-    ],
-    credits: [{ kind: 'rate', itemIndex: 0, code: '2300', rate: 0.75, valueCents: 1_000_000 }],
-    caps: [{ itemIndexes: [0, 1] }, { itemIndexes: [3, 4] }],
+    ]);
+  });
+
+  test('keeps the credit as a rate', () => {
+    expect(copy?.credits).toMatchObject([
+      { kind: 'rate', itemIndex: 0, code: '2300', rate: 0.75, valueCents: 1_000_000 },
+    ]);
+  });
+
+  test('keeps both caps', () => {
+    expect(copy?.caps).toEqual([{ itemIndexes: [0, 1] }, { itemIndexes: [3, 4] }]);
   });
 });

@@ -1,8 +1,14 @@
 import { getLimit } from '../../law/lawData';
 import { LAW_VERSIONS, type LawVersion } from '../../law/lawVersions';
-import { applyRate, convertToThousandths, sumBy } from '../../money/arithmetic';
+import { convertToThousandths, sumBy } from '../../money/arithmetic';
 import { type CostLine, type RatedValue, sumLineCents } from '../invoice/costLine';
-import { createCreditLine, type Credit, rateValue, type Tariff } from '../invoice/feeLines';
+import {
+  calculateUnboundedCents,
+  createCreditLine,
+  type Credit,
+  rateValue,
+  type Tariff,
+} from '../invoice/feeLines';
 import type { CreditInput, FeeItem } from './customInvoiceInput';
 import { NO_CODE, RANGE_BUSINESS_FEE_CODE } from './feePricing';
 
@@ -16,16 +22,20 @@ const JOINT_LIMIT_OF_FULL_CREDITS_SINCE: LawVersion = '2025-06-01';
 
 /** A credit by rate uses the earlier matter's law version and the lower of the two values. */
 function resolveCredit(credit: CreditInput, target: FeeItem, tariff: Tariff): Credit {
-  const common = { type: 'feeCredit', code: credit.code, provision: CREDIT_PROVISION } as const;
+  const commonFields = {
+    type: 'feeCredit',
+    code: credit.code,
+    provision: CREDIT_PROVISION,
+  } as const;
   if (credit.kind === 'amount') {
-    return { ...common, rated: null, amountCents: credit.amountCents };
+    return { ...commonFields, rated: null, amountCents: credit.amountCents };
   }
   const rated = rateValue(
     { table: tariff.table, lawVersion: credit.lawVersion ?? tariff.lawVersion },
     convertToThousandths(credit.rate),
     Math.min(credit.valueCents, target.valueCents ?? Infinity),
   );
-  return { ...common, rated, amountCents: applyRate(rated.fullFeeCents, rated.rateThousandths) };
+  return { ...commonFields, rated, amountCents: calculateUnboundedCents(rated) };
 }
 
 /** The proceedings fees of Teil 3 VV RVG are credited in full, business fees by half. */
@@ -45,7 +55,7 @@ function calculateValueLimitCents(
   const lawVersion = LAW_VERSIONS.filter(version =>
     ratedValues.some(rated => rated.lawVersion === version),
   ).pop();
-  const limit = rateValue(
+  const ratedLimit = rateValue(
     { table: tariff.table, lawVersion: lawVersion ?? tariff.lawVersion },
     Math.max(...ratedValues.map(rated => rated.rateThousandths)),
     Math.min(
@@ -53,7 +63,7 @@ function calculateValueLimitCents(
       target.valueCents ?? Infinity,
     ),
   );
-  return applyRate(limit.fullFeeCents, limit.rateThousandths);
+  return calculateUnboundedCents(ratedLimit);
 }
 
 /** Reduces each of `jointCredits` to what the earlier ones have left of `limitCents`. */
@@ -77,9 +87,9 @@ function applyJointLimits(credits: Credit[], target: FeeItem, tariff: Tariff): C
   if (lawVersion < JOINT_LIMIT_SINCE) {
     return credits;
   }
-  const coversFullCredits = lawVersion >= JOINT_LIMIT_OF_FULL_CREDITS_SINCE;
+  const shouldLimitFullCredits = lawVersion >= JOINT_LIMIT_OF_FULL_CREDITS_SINCE;
   const valueCredits = credits.filter(
-    credit => credit.rated !== null && (coversFullCredits || !isFullCredit(credit)),
+    credit => credit.rated !== null && (shouldLimitFullCredits || !isFullCredit(credit)),
   );
   const rangeCredits = credits.filter(
     credit => credit.rated === null && credit.code === RANGE_BUSINESS_FEE_CODE,

@@ -6,6 +6,7 @@ import {
   amountCentsSchema,
   clientCountSchema,
   countSchema,
+  flagSchema,
   hasAtMostDecimals,
   lawVersionSchema,
   MAXIMUM_REPETITION_COUNT,
@@ -53,7 +54,7 @@ const feeItemSchema = v.strictObject({
     ),
     1,
   ),
-  hasClientIncrease: v.optional(v.boolean(), false),
+  hasClientIncrease: flagSchema,
   description: v.optional(descriptionSchema),
 });
 
@@ -88,7 +89,7 @@ const disbursementSchema = v.strictObject({
   description: v.optional(descriptionSchema, ''),
   /** Net if the disbursement carries VAT. */
   amountCents: amountCentsSchema,
-  isVatFree: v.optional(v.boolean(), false),
+  isVatFree: flagSchema,
 });
 
 /** `amountCents` is the gross amount received. */

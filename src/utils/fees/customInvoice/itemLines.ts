@@ -6,6 +6,7 @@ import { type CostLine, createLine } from '../invoice/costLine';
 import { createQuantityLine } from '../invoice/expenseLines';
 import {
   calculateClientIncreaseThousandths,
+  createFreeRateLine,
   createRateLine,
   type Tariff,
 } from '../invoice/feeLines';
@@ -19,15 +20,11 @@ function createValueFeeLine(
   clientCount: number,
   tariff: Tariff,
 ): CostLine {
-  const line = createRateLine(
-    'scheduleFee',
-    code,
-    tariff,
-    convertToThousandths(rate),
-    valueCents,
-    calculateClientIncreaseThousandths(clientCount, tariff.lawVersion),
-  );
-  return code === NO_CODE ? createLine('valueFee', null, code, line.amountCents, line.basis) : line;
+  const rateThousandths = convertToThousandths(rate);
+  const increaseThousandths = calculateClientIncreaseThousandths(clientCount, tariff.lawVersion);
+  return code === NO_CODE
+    ? createFreeRateLine(tariff, rateThousandths, valueCents, increaseThousandths)
+    : createRateLine('scheduleFee', code, tariff, rateThousandths, valueCents, increaseThousandths);
 }
 
 function createAmountLine(item: FeeItem, pricing: FeePricing): CostLine {

@@ -19,15 +19,15 @@ export type PricedInvoice = {
 };
 
 /** § 15 Abs. 3 RVG after credits (OLG Stuttgart 8 W 527/08). */
-function findCapLine(cappedItems: PricedItem[], tariff: Tariff): CostLine | null {
+function createItemCapLine(cappedItems: PricedItem[], tariff: Tariff): CostLine | null {
   const lines = cappedItems.flatMap(pricedItem => pricedItem.lines);
   const ratedValues = lines.flatMap(({ basis }) => (basis.kind === 'rate' ? [basis.rated] : []));
-  const limit = rateValue(
+  const ratedLimit = rateValue(
     tariff,
     Math.max(...ratedValues.map(rated => rated.rateThousandths)),
     sumBy(ratedValues, rated => rated.baseValueCents),
   );
-  return createCapLine(sumLineCents(lines), limit);
+  return createCapLine(sumLineCents(lines), ratedLimit);
 }
 
 /** The items with their credits and caps. The line of a cap follows the last of its items. */
@@ -42,14 +42,14 @@ export function priceInvoiceItems(
     const itemLines = createItemLines(item, pricing, input.clientCount, tariff);
     const credits = input.credits.filter(({ itemIndex }) => itemIndex === index);
     const itemCreditLines = createCreditLines(credits, item, itemLines, tariff);
-    credits.forEach((credit, position) => {
-      creditLines[input.credits.indexOf(credit)] = itemCreditLines[position];
+    credits.forEach((credit, creditIndex) => {
+      creditLines[input.credits.indexOf(credit)] = itemCreditLines[creditIndex];
     });
     return { item, pricing, lines: itemLines.concat(itemCreditLines) };
   });
   const capLines = input.caps.map(({ itemIndexes }) => {
     const cappedItems = pricedItems.filter((_pricedItem, index) => itemIndexes.includes(index));
-    const capLine = findCapLine(cappedItems, tariff);
+    const capLine = createItemCapLine(cappedItems, tariff);
     if (capLine) {
       cappedItems[cappedItems.length - 1]?.lines.push(capLine);
     }

@@ -3,7 +3,7 @@ import { listIssues } from '../../../../test/fixtures/schemaIssues';
 import { calculateDisputeValue } from './calculateDisputeValue';
 import { disputeValueInputSchema } from './disputeValueInput';
 
-function calculate(input: object) {
+function calculateValue(input: object) {
   return calculateDisputeValue(v.parse(disputeValueInputSchema, input));
 }
 
@@ -38,19 +38,19 @@ test.each([
   [{ ...COUNTERCLAIM, isSameSubject: true }, 500_000, '§ 45 Abs. 1 S. 3 GKG'],
   [{ ...COUNTERCLAIM, claimCents: 500_000, isSameSubject: true }, 500_000, '§ 45 Abs. 1 S. 3 GKG'],
 ])('%j has the value %d under %s', (input, expectedCents, expectedProvision) => {
-  const { valueCents, provision } = calculate(input);
+  const { valueCents, provision } = calculateValue(input);
   expect([valueCents, provision.replace(/\s/g, ' ')]).toEqual([expectedCents, expectedProvision]);
 });
 
 test('the terms show arrears that do not count', () => {
-  expect(calculate({ ...RECURRING, area: 'employment', arrearsCents: 30_000 }).terms).toEqual([
+  expect(calculateValue({ ...RECURRING, area: 'employment', arrearsCents: 30_000 }).terms).toEqual([
     { type: 'months', quantity: 36, unitCents: 10_000, amountCents: 360_000, isCounted: true },
     { type: 'arrears', quantity: 1, unitCents: 30_000, amountCents: 30_000, isCounted: false },
   ]);
 });
 
 test('the value is capped at 30 million euros', () => {
-  expect(calculate({ kind: 'severalClaims', claimsCents: [3_000_000_000, 1] })).toMatchObject({
+  expect(calculateValue({ kind: 'severalClaims', claimsCents: [3_000_000_000, 1] })).toMatchObject({
     valueCents: 3_000_000_000,
     isCapped: true,
   });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { amountCentsSchema, countSchema, valueCentsSchema } from '../inputSchemas';
+import { amountCentsSchema, countSchema, flagSchema, valueCentsSchema } from '../inputSchemas';
 
 export const MAXIMUM_CLAIM_COUNT = 30;
 const MAXIMUM_MONTH_COUNT = 999;
@@ -44,7 +44,7 @@ export const disputeValueInputSchema = v.variant('kind', [
     kind: v.literal('counterclaim'),
     claimCents: valueCentsSchema,
     counterclaimCents: valueCentsSchema,
-    isSameSubject: v.optional(v.boolean(), false),
+    isSameSubject: flagSchema,
   }),
 ]);
 

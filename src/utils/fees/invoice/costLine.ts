@@ -129,6 +129,11 @@ export function createLine(
   return { type, schedule, code, helpId: HELP_ID_BY_LINE_TYPE[type], amountCents, basis };
 }
 
+/** An amount that the user entered. The line has no schedule number. */
+export function createEnteredLine(type: LineType, amountCents: number, description = ''): CostLine {
+  return createLine(type, null, '', amountCents, { kind: 'entered', description });
+}
+
 export function sumLineCents(lines: readonly CostLine[]): number {
   // An index loop: this runs several times per invoice, and callbacks are slow on Hermes.
   let sumCents = 0;

@@ -20,10 +20,15 @@ export function rateValue(
   return { table, lawVersion, rateThousandths, baseValueCents, fullFeeCents };
 }
 
-/** Wertgebühr: the rate times the 1.0 fee, rounded half-up, and at least the minimum fee. */
+/** The rate times the 1.0 fee, rounded half-up, without a minimum or maximum. */
+export function calculateUnboundedCents(rated: RatedValue): number {
+  return applyRate(rated.fullFeeCents, rated.rateThousandths);
+}
+
+/** Wertgebühr: at least the minimum fee. */
 export function calculateFeeCents(rated: RatedValue): number {
   return Math.max(
-    applyRate(rated.fullFeeCents, rated.rateThousandths),
+    calculateUnboundedCents(rated),
     getMinimumFeeCents(rated.table, rated.lawVersion),
   );
 }
@@ -55,7 +60,7 @@ function applyEntryBounds(feeCents: number, amount: ScheduleAmount | undefined):
 }
 
 function findBound(amountCents: number, rated: RatedValue): 'minimum' | 'maximum' | null {
-  const unboundedCents = applyRate(rated.fullFeeCents, rated.rateThousandths);
+  const unboundedCents = calculateUnboundedCents(rated);
   if (amountCents === unboundedCents) {
     return null;
   }
@@ -90,6 +95,24 @@ export function createRateLine(
   const rated = rateValue(tariff, rateThousandths + increaseThousandths, valueCents);
   const entryAmount = findScheduleAmount(getSchedule(tariff), code, tariff.lawVersion);
   return createRatedLine(type, code, rated, increaseThousandths, entryAmount);
+}
+
+/** A value-based fee at a freely chosen rate, which belongs to no schedule entry. */
+export function createFreeRateLine(
+  tariff: Tariff,
+  rateThousandths: number,
+  valueCents: number,
+  increaseThousandths = 0,
+): CostLine {
+  const rated = rateValue(tariff, rateThousandths + increaseThousandths, valueCents);
+  const { amountCents, basis } = createRatedLine(
+    'valueFee',
+    '',
+    rated,
+    increaseThousandths,
+    undefined,
+  );
+  return createLine('valueFee', null, '', amountCents, basis);
 }
 
 /** A value-based fee at the rate that the schedule gives for `code`. */

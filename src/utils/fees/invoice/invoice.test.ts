@@ -1,11 +1,7 @@
-import { type CostLine, createLine, type LineType } from './costLine';
+import { type CostLine, createEnteredLine } from './costLine';
 import { buildReport, buildStage } from './costReport';
 import { createCreditLine } from './feeLines';
 import { attachTreasuryInvoice, buildCourtInvoice, buildLawyerInvoice } from './invoice';
-
-function createEnteredLine(type: LineType, amountCents: number) {
-  return createLine(type, null, '', amountCents, { kind: 'entered', description: '' });
-}
 
 function buildInvoice(feeLines: CostLine[], expenseLines?: CostLine[], vatFreeLines?: CostLine[]) {
   return buildLawyerInvoice({

@@ -32,9 +32,9 @@ function getVerdict(advantageCents: number): Verdict {
 
 /** Where the judgment line crosses the settlement. */
 function findBreakEvenProbability(chart: SettlementChart): BreakEvenProbability {
-  const direction = chart.basis === 'net' ? 1 : -1;
-  const advantageIfLostCents = direction * (chart.settlementCents - chart.lostCents);
-  const advantageIfWonCents = direction * (chart.settlementCents - chart.wonCents);
+  const advantageSign = chart.basis === 'net' ? 1 : -1;
+  const advantageIfLostCents = advantageSign * (chart.settlementCents - chart.lostCents);
+  const advantageIfWonCents = advantageSign * (chart.settlementCents - chart.wonCents);
   if (advantageIfLostCents === 0 && advantageIfWonCents === 0) {
     return { status: 'none' };
   }

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
+import { listIssues } from '../../../../test/fixtures/schemaIssues';
 import { settlementCheckCalculationSchema } from './settlementCheckInput';
 
 const CIVIL = { disputeValueCents: 1_000_000, instances: [{ level: 'first', ending: 'judgment' }] };
 
-function parseCalculation(input: object) {
-  return v.safeParse(settlementCheckCalculationSchema, {
+function createCalculation(input: object) {
+  return {
     kind: 'settlementCheck',
     lawVersion: '2025-06-01',
     input: {
@@ -13,15 +14,19 @@ function parseCalculation(input: object) {
       settlementCostRule: { kind: 'eachBearsOwnCosts' },
       ...input,
     },
-  });
+  };
+}
+
+function parseCalculation(input: object) {
+  return v.parse(settlementCheckCalculationSchema, createCalculation(input));
 }
 
 test('the claim defaults to the value of the case', () => {
-  expect(parseCalculation({}).output).toMatchObject({ input: { claimCents: 1_000_000 } });
+  expect(parseCalculation({})).toMatchObject({ input: { claimCents: 1_000_000 } });
 });
 
 test('parsing its own output returns that output', () => {
-  const { output } = parseCalculation({ offerCents: 700_000 });
+  const output = parseCalculation({ offerCents: 700_000 });
 
   expect(v.parse(settlementCheckCalculationSchema, output)).toEqual(output);
 });
@@ -36,9 +41,7 @@ test.each([
   ['percentAboveMaximum', 'winProbabilityPercent', { winProbabilityPercent: 101 }],
   ['negative', 'offerCents', { offerCents: -1 }],
 ])('reports %s at input.%s', (message, path, input) => {
-  const issues = parseCalculation(input).issues ?? [];
-
-  expect(issues.map(issue => [issue.message, v.getDotPath(issue)])).toEqual([
-    [message, `input.${path}`],
+  expect(listIssues(settlementCheckCalculationSchema, createCalculation(input))).toEqual([
+    `input.${path}: ${message}`,
   ]);
 });

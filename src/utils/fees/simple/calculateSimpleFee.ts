@@ -1,9 +1,9 @@
 import { findValueBracket, getFullFeeCents, type ValueBracket } from '../../law/feeTables';
 import { convertToThousandths } from '../../money/arithmetic';
 import type { CalculationOptions } from '../inputSchemas';
-import { type CostLine, createLine } from '../invoice/costLine';
+import type { CostLine } from '../invoice/costLine';
 import { buildReport, buildStage, type CostReport } from '../invoice/costReport';
-import { createRateLine } from '../invoice/feeLines';
+import { createFreeRateLine } from '../invoice/feeLines';
 import { attachTreasuryInvoice, buildLawyerInvoice, type Invoice } from '../invoice/invoice';
 import type { SimpleInput } from './simpleInput';
 
@@ -29,15 +29,7 @@ export function calculateSimpleFee(
 
   function createFeeLine(table: 'rvg' | 'legalAid'): CostLine {
     const rateThousandths = convertToThousandths(input.feeRate);
-    const line = createRateLine(
-      'valueFee',
-      '',
-      { table, lawVersion },
-      rateThousandths,
-      disputeValueCents,
-    );
-    // A freely chosen rate belongs to no schedule entry.
-    return createLine(line.type, null, '', line.amountCents, line.basis);
+    return createFreeRateLine({ table, lawVersion }, rateThousandths, disputeValueCents);
   }
 
   function buildInvoice(feeLine: CostLine, payer: Invoice['payer']): Invoice {

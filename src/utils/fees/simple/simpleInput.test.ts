@@ -7,11 +7,11 @@ function createCalculation(fields: object) {
   return { kind: 'simple', lawVersion: '2025-06-01', input };
 }
 
-test('defaults to 19 % VAT and no legal aid', () => {
-  expect(v.parse(simpleCalculationSchema, createCalculation({}))).toMatchObject({
-    vatRate: 0.19,
-    input: { hasLegalAid: false },
-  });
+test.each([
+  ['19 % VAT', { vatRate: 0.19 }],
+  ['no legal aid', { input: { hasLegalAid: false } }],
+])('defaults to %s', (_title, expected) => {
+  expect(v.parse(simpleCalculationSchema, createCalculation({}))).toMatchObject(expected);
 });
 
 test.each([

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { calculationEntries } from '../calculationEntries';
-import { feeRateSchema, valueCentsSchema } from '../inputSchemas';
+import { feeRateSchema, flagSchema, valueCentsSchema } from '../inputSchemas';
 
 export const simpleInputSchema = v.strictObject({
   disputeValueCents: valueCentsSchema,
   feeRate: feeRateSchema,
-  hasLegalAid: v.optional(v.boolean(), false),
+  hasLegalAid: flagSchema,
 });
 
 export type SimpleInput = v.InferOutput<typeof simpleInputSchema>;
