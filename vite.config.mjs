@@ -1,3 +1,4 @@
+import babel from '@rolldown/plugin-babel';
 import { defineConfig } from 'vite';
 
 // The `.web` extensions are for libraries; the project has no such file.
@@ -5,6 +6,12 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 
 export default defineConfig({
   root: 'dev/preview',
+  plugins: [
+    babel({
+      include: /\/src\/(components|context|screens)\//,
+      plugins: ['babel-plugin-react-compiler'],
+    }),
+  ],
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   oxc: { jsx: { runtime: 'automatic' } },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../context/theme/tokens';
@@ -13,10 +13,7 @@ type Props = {
 };
 
 /** Sits at the end of a row; its touch target extends into the card's padding. */
-export const HelpButton = memo(function HelpButtonContent({
-  helpId,
-  subject,
-}: Props): ReactElement {
+export function HelpButton({ helpId, subject }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -29,7 +26,7 @@ export const HelpButton = memo(function HelpButtonContent({
       style={styles.button}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: { marginRight: -SPACING.medium, marginLeft: -SPACING.tiny },

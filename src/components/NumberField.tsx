@@ -19,7 +19,7 @@ type Props = {
   text: string;
   onChangeText: (text: string) => void;
   kind?: NumberKind;
-  /** Defaults to € for an amount. */
+  /** An amount is always in €. */
   unit?: string;
   error?: FieldError;
   hint?: string;
@@ -30,17 +30,14 @@ type Props = {
   isLarge?: boolean;
 };
 
-export function NumberField({
-  kind = 'amount',
-  unit = kind === 'amount' ? '€' : undefined,
-  ...props
-}: Props): ReactElement {
+export function NumberField({ kind = 'amount', ...props }: Props): ReactElement {
   const { t } = useTranslation();
-  const focus = useFieldFocus();
+  const { containerRef, focus } = useFieldFocus();
   const error = getVisibleError(props.error, focus.isFocused);
+  const unit = kind === 'amount' ? '€' : props.unit;
   const variant = props.isLarge ? 'largeField' : 'field';
   return (
-    <View ref={focus.containerRef} collapsable={false} style={styles.container}>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <FieldLabel label={props.label} helpId={props.helpId} accessory={props.labelAccessory} />
       <FieldFrame isFocused={focus.isFocused} hasError={error !== undefined}>
         <NumberInput

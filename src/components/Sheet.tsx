@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../context/theme/theme';
@@ -34,7 +34,12 @@ type Props = {
 export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bottomInset = useSafeAreaInsets().bottom + useKeyboardHeight();
+  const { width } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  // Only iOS includes the bottom inset in the keyboard height.
+  const bottomInset =
+    Platform.OS === 'ios' ? Math.max(bottom, keyboardHeight) : bottom + keyboardHeight;
   const registerSheet = useContext(SheetRegistrationContext);
   // The modal fades in only if it is mounted hidden.
   const [isVisible, setIsVisible] = useState(false);
@@ -52,7 +57,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.wrapper}
-        contentContainerStyle={styles.surface}
+        contentContainerStyle={[styles.surface, { width: Math.min(width, SIZES.column) }]}
       >
         <View
           role="dialog"
@@ -82,8 +87,6 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
 const useStyles = createThemedStyles(colors => ({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACING.extraLarge },
   surface: {
-    width: '100%',
-    maxWidth: SIZES.column,
     maxHeight: '100%',
     alignSelf: 'center',
     borderRadius: RADII.result,

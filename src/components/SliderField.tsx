@@ -51,11 +51,11 @@ export function SliderField({ label, kind, slider, scaleLabels, ...props }: Prop
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const focus = useFieldFocus();
+  const { containerRef, focus } = useFieldFocus();
   const error = getVisibleError(props.error, focus.isFocused);
   const inputWidth = (kind === 'amount' ? AMOUNT_INPUT_WIDTH : PERCENT_INPUT_WIDTH) * fontScale;
   return (
-    <View ref={focus.containerRef} collapsable={false} style={styles.container}>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <View style={styles.row}>
         <RowLabel label={label} description={props.description} />
         <View style={[styles.box, focus.isFocused && styles.focused, error && styles.invalid]}>
@@ -76,7 +76,8 @@ export function SliderField({ label, kind, slider, scaleLabels, ...props }: Prop
         {props.helpId && <HelpButton helpId={props.helpId} subject={label} />}
       </View>
       <Slider
-        aria-label={t('common.sliderFor', { subject: label })}
+        // The native slider does not read aria-label.
+        accessibilityLabel={t('common.sliderFor', { subject: label })}
         aria-valuenow={slider.value}
         aria-valuemin={slider.minimum}
         aria-valuemax={slider.maximum}

@@ -41,7 +41,7 @@ export function StepperRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const focus = useFieldFocus();
+  const { containerRef, focus } = useFieldFocus();
   // An empty stepper has no placeholder, so it names the missing value once the focus leaves.
   const error = focus.isFocused ? getVisibleError(props.error, true) : props.error;
 
@@ -58,7 +58,7 @@ export function StepperRow({
   }
 
   return (
-    <View ref={focus.containerRef} collapsable={false}>
+    <View ref={containerRef} collapsable={false}>
       <View style={styles.row}>
         <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH * fontScale }]}>
           <RowLabel label={label} description={props.description} isLocked={props.isLocked} />

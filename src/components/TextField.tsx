@@ -29,9 +29,9 @@ export function TextField({
   shouldAutoFocus,
   onSubmit,
 }: Props): ReactElement {
-  const focus = useFieldFocus();
+  const { containerRef, focus } = useFieldFocus();
   return (
-    <View ref={focus.containerRef} collapsable={false} style={styles.container}>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <FieldLabel label={label} />
       <FieldFrame isFocused={focus.isFocused} hasError={error !== undefined}>
         <TextInput

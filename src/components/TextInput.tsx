@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/theme/theme';
 import { FONTS, type TextVariant, TYPOGRAPHY } from '../context/theme/tokens';
@@ -6,14 +6,29 @@ import { FONTS, type TextVariant, TYPOGRAPHY } from '../context/theme/tokens';
 type Props = TextInputProps & { variant: TextVariant };
 
 /** A themed input without a frame; the component around it draws the frame and the focus ring. */
-export function TextInput({ variant, style, ...inputProps }: Props): ReactElement {
+export function TextInput({
+  variant,
+  style,
+  value,
+  onChangeText,
+  ...inputProps
+}: Props): ReactElement {
   const { colors, isDark } = useTheme();
+  // In a Sheet, `value` arrives one commit late, and React Native would revert the typed text.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  useLayoutEffect(() => setTypedText(null), [typedText]);
+  const text = typedText ?? value;
   // No lineHeight: it shifts the text of a single-line input on iOS.
   const { fontSize } = TYPOGRAPHY[variant];
   // A placeholder in the weight of a value would be mistaken for one.
-  const fontFamily = inputProps.value === '' ? FONTS.regular : TYPOGRAPHY[variant].fontFamily;
+  const fontFamily = text === '' ? FONTS.regular : TYPOGRAPHY[variant].fontFamily;
   return (
     <NativeTextInput
+      value={text}
+      onChangeText={nextText => {
+        setTypedText(nextText);
+        onChangeText?.(nextText);
+      }}
       autoCorrect={false}
       autoComplete="off"
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -7,7 +7,9 @@ const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide
 
 /** The height of the on-screen keyboard in dp; 0 while it is closed. */
 export function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics()?.height ?? 0 : 0,
+  );
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener(SHOW_EVENT, event => setHeight(event.endCoordinates.height)),

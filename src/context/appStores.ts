@@ -70,7 +70,9 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
     settings,
     drafts,
     entitlement,
-    savedCalculations: createSavedCalculationStore(services),
+    savedCalculations: createSavedCalculationStore(services, ({ calculation, id }) =>
+      drafts.getState().detachOrigin(calculation.kind, id),
+    ),
     messages: createMessageStore(),
     storageProblems,
     overwriteRecord,

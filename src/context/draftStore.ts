@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CalculationKind, CalculationOf } from '../utils/fees/calculation';
+import type { Calculation, CalculationKind, CalculationOf } from '../utils/fees/calculation';
 import { FORM_DEFINITIONS, type Forms } from '../utils/forms/formDefinitions';
 import type { LawVersion } from '../utils/law/lawVersions';
 import { createInitialDraft, type Draft, type Drafts, draftsSchema } from '../utils/storage/drafts';
@@ -19,7 +19,12 @@ export type DraftState = {
     calculation: CalculationOf<Kind>,
     origin: Origin,
   ): void;
-  markSaved(kind: CalculationKind, origin: Origin): void;
+  /** From now on the draft keeps the law version and VAT rate that it was saved with. */
+  markSaved(calculation: Calculation, origin: Origin): void;
+  /** Makes the draft's VAT rate follow the settings again. */
+  resetVatRate(kind: CalculationKind): void;
+  /** Turns the draft into a new, unsaved calculation, if it has that origin. */
+  detachOrigin(kind: CalculationKind, originId: string): void;
   /** Passes a new title on to the draft, if the draft has that origin. */
   renameOrigin(kind: CalculationKind, origin: NonNullable<Origin>): void;
 };
@@ -56,7 +61,14 @@ export function createDraftStore(
           origin,
           hasUnsavedChanges: false,
         }),
-      markSaved: (kind, origin) => updateDraft(kind, { origin, hasUnsavedChanges: false }),
+      markSaved: ({ kind, lawVersion, vatRate }, origin) =>
+        updateDraft(kind, { lawVersion, vatRate, origin, hasUnsavedChanges: false }),
+      resetVatRate: kind => updateDraft(kind, { vatRate: null, hasUnsavedChanges: true }),
+      detachOrigin(kind, originId) {
+        if (get().drafts[kind].origin?.id === originId) {
+          updateDraft(kind, { origin: null, hasUnsavedChanges: true });
+        }
+      },
       renameOrigin(kind, origin) {
         if (get().drafts[kind].origin?.id === origin.id) {
           updateDraft(kind, { origin });

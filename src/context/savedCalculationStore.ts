@@ -33,10 +33,10 @@ export type SavedCalculationState = LoadedCalculations & {
   commitDeletions(): Promise<boolean>;
 };
 
-export function createSavedCalculationStore({
-  storage,
-  clock,
-}: Pick<Services, 'storage' | 'clock'>): StoreApi<SavedCalculationState> {
+export function createSavedCalculationStore(
+  { storage, clock }: Pick<Services, 'storage' | 'clock'>,
+  onRecordRemoved: (record: SavedCalculation) => void,
+): StoreApi<SavedCalculationState> {
   const repository = createCalculationRepository(storage);
   let lastOperation: Promise<unknown> = Promise.resolve();
 
@@ -79,7 +79,10 @@ export function createSavedCalculationStore({
       const failedRecords: SavedCalculation[] = [];
       await enqueueOperation(async () => {
         for (const record of pendingDeletions) {
-          await repository.remove(record.id).catch(() => failedRecords.push(record));
+          await repository.remove(record.id).then(
+            () => onRecordRemoved(record),
+            () => failedRecords.push(record),
+          );
         }
       });
       if (failedRecords.length > 0) {

@@ -20,6 +20,8 @@ export type Calculator<Kind extends CalculationKind> = {
   problem: 'invalid' | 'missing' | 'locked' | null;
   /** The PRO features that the draft uses although the user has no PRO. */
   lockedFeatures: ProFeature[];
+  /** The title of the saved calculation, while the draft still equals it. */
+  savedTitle: string | undefined;
   updateForm(changes: Partial<Forms[Kind]>): void;
   setLawVersion(lawVersion: LawVersion): void;
   removeProOptions(): void;
@@ -28,6 +30,7 @@ export type Calculator<Kind extends CalculationKind> = {
 
 /** The version that a new calculation starts with. */
 export function useDefaultLawVersion(): LawVersion {
+  'use no memo'; // The clock changes without a render.
   const { clock } = useServices();
   return useSettings().defaultLawVersion ?? getLawVersionInForce(clock.getNow());
 }
@@ -76,6 +79,7 @@ export function useCalculator<Kind extends CalculationKind>(kind: Kind): Calcula
     calculation: isLocked ? null : calculation,
     problem: isLocked ? 'locked' : getFormProblem(errors),
     lockedFeatures,
+    savedTitle: draft.hasUnsavedChanges ? undefined : draft.origin?.title,
     updateForm,
     setLawVersion: nextLawVersion => actions.setLawVersion(kind, nextLawVersion),
     removeProOptions,

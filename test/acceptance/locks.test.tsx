@@ -95,6 +95,7 @@ describe('a draft with the 2013 law after the trial', () => {
   test('uses the current law after removing the options', async () => {
     await expireTrial(await createTrialDraft());
     await press('Optionen entfernen');
+    await press('Entfernen');
     expect(getHeadline()).toHaveTextContent('460,85 €');
   });
 

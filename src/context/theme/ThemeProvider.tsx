@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import type { Settings } from '../../utils/storage/settings';
 import { createPaperTheme } from './libraryThemes';
@@ -11,6 +11,11 @@ export function ThemeProvider({ preference, children }: Props): ReactElement {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  // Native parts, such as the cursor, the share sheet and the navigation bar, follow the app.
+  useEffect(
+    () => Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
+    [preference],
+  );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>

@@ -21,7 +21,7 @@ export function CalculatorMenu<Kind extends CalculationKind>({
 }: Props<Kind>): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const shareActions = useShareActions(calculator.calculation, calculator.draft.origin?.title);
+  const shareActions = useShareActions(calculator.calculation, calculator.savedTitle);
 
   function startOver(): void {
     calculator.startOver();

@@ -164,6 +164,7 @@ test('a draft with PRO options has no total after the trial', async () => {
 test('removing the PRO options of a draft restores its total', async () => {
   await openStep('Instanzen', { instances: [{ ...FIRST, hasSubstitute: true }] }, 'trialExpired');
   await press('Optionen entfernen');
+  await press('Entfernen');
   expect(getTotal()).toHaveTextContent('4.776,00 €');
 });
 
@@ -177,4 +178,44 @@ test("Android's back button returns to the previous step", async () => {
     onBackPress();
   });
   expect(getField('Streitwert')).toBeOnTheScreen();
+});
+
+test('an appeal after a partial settlement starts with the remaining value', async () => {
+  await openStep('Instanzen', {
+    instances: [{ ...FIRST, ending: 'settlement', settledValueCents: 800_000 }],
+  });
+  await press('Berufung hinzufügen');
+  await press('Weitere Angaben');
+  expect(getField('Streitwert der Instanz')).toHaveDisplayValue('2.000');
+});
+
+test('the rerun of an appeal keeps its appellant', async () => {
+  const instances = [
+    FIRST,
+    { ...APPEAL, appellant: 'own' },
+    { level: 'revision', ending: 'judgment' },
+  ];
+  await openStep('Instanzen', { instances }, 'pro');
+  await press('Zurück an die Berufung');
+  expect(queryControl('radio', 'Mandanten')).toBeChecked();
+});
+
+test('a chosen cost rule is shown beside the ending and can be reset', async () => {
+  await openStep('Instanzen', {
+    instances: [{ ...FIRST, costRule: { kind: 'eachBearsOwnCosts' } }],
+  });
+  await press('Regelfall verwenden');
+  expect(screen.queryByText(/gilt Ihre Kostenregel/)).toBeNull();
+});
+
+test('adding an instance asks before it replaces inactive ones', async () => {
+  await openStep(
+    'Instanzen',
+    { instances: [FIRST, APPEAL, { ...FIRST, isRemitted: true }] },
+    'pro',
+  );
+  await press('Berufung');
+  await press('Beschluss nach § 522 ZPO', 'radio');
+  await press('Revision hinzufügen');
+  expect(screen.getByText('Spätere Instanzen ersetzen?')).toBeOnTheScreen();
 });

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ChoiceField } from '../../components/ChoiceField';
+import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
+import { SPACING } from '../../context/theme/tokens';
 import { getEndingOptions, isOpponentDefaulting } from '../../utils/forms/civil/applicability';
+import { DEFAULT_COST_RULE_FORM } from '../../utils/forms/civil/costRuleForm';
 import type { InstanceProps } from './instanceProps';
 import { OpponentLawyerRow } from './OpponentLawyerRow';
 
@@ -29,6 +33,19 @@ export function EndingRows({
         selectedValue={instance.ending}
         onSelect={ending => onChange({ ending })}
       />
+      {instance.costRule.kind !== 'default' && (
+        <View style={styles.notice}>
+          <Notice
+            message={t('civil.instance.ownCostRule')}
+            actions={[
+              {
+                label: t('civil.instance.resetCostRule'),
+                onPress: () => onChange({ costRule: DEFAULT_COST_RULE_FORM }),
+              },
+            ]}
+          />
+        </View>
+      )}
       {applies.appellant && (
         <ChoiceField
           label={t('civil.instance.appellant')}
@@ -62,3 +79,7 @@ export function EndingRows({
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingVertical: SPACING.medium },
+});

@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import type { InstanceOption } from '../../utils/fees/civil/instanceSequence';
 import { getActiveInstances, getFollowingOptions } from '../../utils/forms/civil/applicability';
-import { createInitialInstanceForm } from '../../utils/forms/civil/civilForm';
 import { findInstanceIndex } from '../../utils/forms/civil/civilSteps';
+import { createFollowingInstance } from '../../utils/forms/civil/followingInstance';
 import { useProGate } from '../paywall/useProGate';
 import { CollapsedInstanceCard } from './CollapsedInstanceCard';
 import { InstanceCard } from './InstanceCard';
@@ -28,11 +29,13 @@ export function InstancesStep({
   const gate = useProGate();
   const { form, errors, updateForm } = calculator;
   const instances = getActiveInstances(form);
+  const [optionToConfirm, setOptionToConfirm] = useState<InstanceOption | null>(null);
+  const hasInactiveInstances = instances.length < form.instances.length;
   const lastIndex = instances.length - 1;
   const invalidIndexes = Object.keys(errors).map(findInstanceIndex);
 
   function addInstance(option: InstanceOption): void {
-    updateForm({ instances: [...instances, createInitialInstanceForm(option)] });
+    updateForm({ instances: [...instances, createFollowingInstance(form, instances, option)] });
     onExpand(instances.length);
   }
 
@@ -85,9 +88,7 @@ export function InstancesStep({
           />
         );
       })}
-      {instances.length < form.instances.length && (
-        <Notice message={t('civil.instance.inactive')} />
-      )}
+      {hasInactiveInstances && <Notice message={t('civil.instance.inactive')} />}
       {getFollowingOptions(form, instances).map((option, optionIndex) => (
         <Button
           key={getAddLabel(option)}
@@ -96,10 +97,21 @@ export function InstancesStep({
           label={getAddLabel(option)}
           isLocked={gate.isLocked && option.isRemitted}
           onPress={() =>
-            gate.requirePro(option.isRemitted ? 'remittal' : undefined, () => addInstance(option))
+            gate.requirePro(option.isRemitted ? 'remittal' : undefined, () =>
+              hasInactiveInstances ? setOptionToConfirm(option) : addInstance(option),
+            )
           }
         />
       ))}
+      {optionToConfirm && (
+        <ConfirmSheet
+          title={t('civil.instance.replaceTitle')}
+          message={t('civil.instance.replaceMessage')}
+          confirmLabel={t('common.replaceDraft')}
+          onConfirm={() => addInstance(optionToConfirm)}
+          onClose={() => setOptionToConfirm(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { StepperRow } from '../../components/StepperRow';
@@ -16,8 +16,7 @@ type Props = {
   updateForm: (changes: Partial<CivilForm>) => void;
 };
 
-/** Memoized, so that typing the value does not render these rows. */
-export const PartyRows = memo(function PartyRowsContent({
+export function PartyRows({
   side,
   party,
   isRepresented,
@@ -59,4 +58,4 @@ export const PartyRows = memo(function PartyRowsContent({
       />
     </RowGroup>
   );
-});
+}

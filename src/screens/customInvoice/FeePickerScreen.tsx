@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
+import { CardSlice } from '../../components/CardSlice';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
 import { Screen } from '../../components/Screen';
+import { SearchableList } from '../../components/SearchableList';
 import { SearchField } from '../../components/SearchField';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useHasPro } from '../../context/storeHooks';
@@ -112,26 +113,27 @@ export function FeePickerScreen({ navigation }: ScreenProps<'FeePicker'>): React
         />
       }
     >
-      <FlatList
-        // A new query starts at the top.
-        key={query}
+      <SearchableList
+        scrollKey={query}
         data={entries}
         keyExtractor={entry => entry.code}
-        renderItem={({ item: entry }) => (
-          <ScheduleEntryRow entry={entry} query={query} onPress={() => pickFee(entry.code)} />
+        renderItem={({ item: entry, index }) => (
+          <CardSlice isFirst={index === 0} isLast={index === entries.length - 1}>
+            <ScheduleEntryRow entry={entry} query={query} onPress={() => pickFee(entry.code)} />
+          </CardSlice>
         )}
-        ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
         ListEmptyComponent={hasConsultation ? undefined : emptyState}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingHorizontal: SPACING.large, paddingBottom: SPACING.extraLarge },
-  header: { gap: SPACING.small, paddingVertical: SPACING.tiny },
+  header: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.large,
+    paddingTop: SPACING.tiny,
+    paddingBottom: SPACING.medium,
+  },
 });

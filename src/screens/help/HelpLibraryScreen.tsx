@@ -1,12 +1,16 @@
-import { Fragment, memo, type ReactElement, useDeferredValue, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardSlice } from '../../components/CardSlice';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { SearchableList } from '../../components/SearchableList';
 import { SearchField } from '../../components/SearchField';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { SPACING } from '../../context/theme/tokens';
 import { HELP_IDS_BY_TOPIC } from '../../utils/help/helpIds';
 import { HELP_TOPICS } from '../../utils/help/helpTopics';
 import { searchHelp } from '../../utils/help/searchHelp';
@@ -14,7 +18,7 @@ import { ArticleRow } from './ArticleRow';
 import { SearchResultRow } from './SearchResultRow';
 import { useHelpLanguage } from './useHelpLanguage';
 
-const TopicList = memo(function TopicListContent(): ReactElement {
+function TopicList(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -30,57 +34,54 @@ const TopicList = memo(function TopicListContent(): ReactElement {
       ))}
     </>
   );
-});
-
-type SearchResultsProps = { query: string; onChangeQuery: (query: string) => void };
-
-const SearchResults = memo(function SearchResultsContent({
-  query,
-  onChangeQuery,
-}: SearchResultsProps): ReactElement {
-  const { t } = useTranslation();
-  const helpIds = searchHelp(useHelpLanguage(), query);
-  const countText = t('help.resultCount', { count: helpIds.length });
-  useAnnouncement(countText);
-  if (helpIds.length === 0) {
-    return (
-      <EmptyState
-        icon="text-search"
-        title={t('help.noResultTitle')}
-        message={t('help.noResultMessage')}
-      >
-        <Button variant="outlined" label={t('help.showAll')} onPress={() => onChangeQuery('')} />
-      </EmptyState>
-    );
-  }
-  return (
-    <>
-      <SectionTitle title={countText} />
-      <Card>
-        {helpIds.map(helpId => (
-          <SearchResultRow key={helpId} helpId={helpId} query={query} />
-        ))}
-      </Card>
-    </>
-  );
-});
+}
 
 export function HelpLibraryScreen(): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  // A short query matches most articles; rendering their rows must not delay the next keystroke.
-  const listedQuery = useDeferredValue(query.trim());
+  const language = useHelpLanguage();
+  const [queryText, setQueryText] = useState('');
+  const query = queryText.trim();
+  const helpIds = query === '' ? [] : searchHelp(language, query);
+  const countText = t('help.resultCount', { count: helpIds.length });
+  useAnnouncement(query === '' ? null : countText);
   return (
     <Screen
       title={t('help.libraryTitle')}
-      pinned={<SearchField label={t('help.search')} query={query} onChangeQuery={setQuery} />}
-      scrollKey={listedQuery}
+      pinned={
+        <SearchField label={t('help.search')} query={queryText} onChangeQuery={setQueryText} />
+      }
+      hasList={helpIds.length > 0}
     >
-      {listedQuery === '' ? (
-        <TopicList />
-      ) : (
-        <SearchResults query={listedQuery} onChangeQuery={setQuery} />
+      {query === '' && <TopicList />}
+      {query !== '' && helpIds.length === 0 && (
+        <EmptyState
+          icon="text-search"
+          title={t('help.noResultTitle')}
+          message={t('help.noResultMessage')}
+        >
+          <Button variant="outlined" label={t('help.showAll')} onPress={() => setQueryText('')} />
+        </EmptyState>
+      )}
+      {helpIds.length > 0 && (
+        <SearchableList
+          scrollKey={query}
+          data={helpIds}
+          renderItem={({ item: helpId, index }) => (
+            <CardSlice isFirst={index === 0} isLast={index === helpIds.length - 1}>
+              <SearchResultRow helpId={helpId} query={query} />
+            </CardSlice>
+          )}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <SectionTitle title={countText} />
+            </View>
+          }
+        />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.medium },
+});

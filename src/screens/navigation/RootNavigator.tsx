@@ -32,7 +32,11 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: shouldReduceMotion ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: theme.isDark ? 'light' : 'dark',
+          animation: shouldReduceMotion ? 'fade' : 'default',
+        }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Breakdown" getComponent={() => BreakdownScreen} />

@@ -14,11 +14,11 @@ type ProGate = {
 
 export function useProGate(): ProGate {
   const navigation = useNavigation();
-  const continuation = useContext(UnlockContinuationContext);
+  const continuationRef = useContext(UnlockContinuationContext);
   const isLocked = !useHasPro();
 
   function openPaywall(feature?: ProFeature, onUnlock: (() => void) | null = null): void {
-    continuation.current = onUnlock;
+    continuationRef.current = onUnlock;
     navigation.navigate('Paywall', { feature });
   }
 

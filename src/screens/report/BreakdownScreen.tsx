@@ -14,8 +14,8 @@ import { useShareActions } from './useShareActions';
 export function BreakdownScreen({ route, navigation }: ScreenProps<'Breakdown'>): ReactElement {
   const { t } = useTranslation();
   const calculator = useCalculator(route.params.kind);
-  const { calculation, draft, lockedFeatures } = calculator;
-  const shareActions = useShareActions(calculation, draft.origin?.title);
+  const { calculation, savedTitle, lockedFeatures } = calculator;
+  const shareActions = useShareActions(calculation, savedTitle);
 
   if (lockedFeatures[0]) {
     return <LockedScreen title={t('report.title')} feature={lockedFeatures[0]} />;

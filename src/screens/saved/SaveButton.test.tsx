@@ -210,6 +210,7 @@ describe('a reopened calculation', () => {
     services.clock.advanceDays(8);
     await restartApp(services);
     await press('Optionen entfernen');
+    await press('Entfernen');
     await press('Speichern');
     await press('Speichern');
     await openTab('Saved');

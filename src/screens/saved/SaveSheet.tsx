@@ -38,7 +38,7 @@ export function SaveSheet({
   async function saveCalculation(title: string, replaced?: SavedCalculation): Promise<boolean> {
     const record = await savedCalculations.getState().saveCalculation(title, calculation, replaced);
     if (record) {
-      drafts.getState().markSaved(calculation.kind, { id: record.id, title });
+      drafts.getState().markSaved(calculation, { id: record.id, title });
       onChangeTypedTitle(null);
       showMessage(t(replaced ? 'saved.updatedMessage' : 'saved.savedMessage'));
     }
@@ -58,16 +58,22 @@ export function SaveSheet({
     if (!hasPro && findProFeatures(original.calculation).length > 0) {
       return { hint: t('saved.original.locked'), actions };
     }
+    const updateAction: TitleAction = {
+      label: t('saved.update'),
+      write: title => saveCalculation(title, original),
+    };
+    const effect = t('saved.original.editable', {
+      date: formatDate(new Date(original.updatedAt)),
+      previousTotal: formatCents(original.totalCents),
+      total: formatCents(calculateTotalCents(calculation)),
+    });
+    // A new title most likely means another case, so the main action must not replace the old one.
+    const isRetitled = typedTitle !== null && typedTitle.trim() !== original.title;
     return {
-      hint: t('saved.original.editable', {
-        date: formatDate(new Date(original.updatedAt)),
-        previousTotal: formatCents(original.totalCents),
-        total: formatCents(calculateTotalCents(calculation)),
-      }),
-      actions: [
-        { label: t('saved.update'), write: title => saveCalculation(title, original) },
-        { label: t('saved.saveCopy'), write: saveAsNew },
-      ],
+      hint: `${original.title}: ${effect}`,
+      actions: isRetitled
+        ? [{ label: t('saved.saveAsNew'), write: saveAsNew }, updateAction]
+        : [updateAction, { label: t('saved.saveCopy'), write: saveAsNew }],
     };
   }
 

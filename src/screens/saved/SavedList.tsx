@@ -1,17 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Divider } from '../../components/Divider';
+import { StyleSheet, View } from 'react-native';
+import { CardSlice } from '../../components/CardSlice';
+import { SearchableList } from '../../components/SearchableList';
 import { SectionTitle } from '../../components/SectionTitle';
-import { createThemedStyles } from '../../context/theme/theme';
-import { RADII, SIZES, SPACING } from '../../context/theme/tokens';
+import { SPACING } from '../../context/theme/tokens';
 import type { SavedListItem } from '../../utils/saved/listItems';
 import type { SavedCalculation } from '../../utils/storage/savedCalculations';
 import { SavedRow } from './SavedRow';
-
-/** FlashList would otherwise keep a new first row above the viewport. */
-const NO_POSITION_ANCHOR = { disabled: true };
 
 type Props = {
   items: SavedListItem[];
@@ -24,14 +20,10 @@ type Props = {
 /** Draws each group of rows as one card. */
 export function SavedList({ items, header, scrollKey, onRename }: Props): ReactElement {
   const { t, i18n } = useTranslation();
-  const styles = useStyles();
-  const listRef = useRef<FlashListRef<SavedListItem>>(null);
   const monthFormat = useMemo(
     () => new Intl.DateTimeFormat(i18n.language, { month: 'long', year: 'numeric' }),
     [i18n.language],
   );
-
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollKey]);
 
   function renderItem({ item }: { item: SavedListItem }): ReactElement {
     const { record, period, isFirstInGroup, isLastInGroup } = item;
@@ -48,54 +40,29 @@ export function SavedList({ items, header, scrollKey, onRename }: Props): ReactE
             />
           </View>
         )}
-        <View style={[styles.frame, isFirstInGroup && styles.first, isLastInGroup && styles.last]}>
-          {!isFirstInGroup && (
-            <View style={styles.divider}>
-              <Divider />
-            </View>
-          )}
+        <CardSlice isFullWidth isFirst={isFirstInGroup} isLast={isLastInGroup}>
           <SavedRow record={record} onRename={onRename} />
-        </View>
+        </CardSlice>
       </View>
     );
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <SearchableList
+      scrollKey={scrollKey}
       data={items}
       keyExtractor={item => item.record.id}
       renderItem={renderItem}
-      ListHeaderComponent={header}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
     />
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  content: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.large },
-  period: { paddingBottom: SPACING.small },
-  frame: {
-    overflow: 'hidden',
-    borderLeftWidth: SIZES.border,
-    borderRightWidth: SIZES.border,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.tiny },
+  period: {
+    paddingHorizontal: SPACING.large,
+    marginTop: -SPACING.tiny,
+    paddingBottom: SPACING.medium,
   },
-  first: {
-    marginTop: SPACING.tiny,
-    borderTopWidth: SIZES.border,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  last: {
-    marginBottom: SPACING.small,
-    borderBottomWidth: SIZES.border,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
-  divider: { paddingHorizontal: SPACING.medium },
-}));
+});

@@ -38,8 +38,7 @@ export const SavedRow = memo(function SavedRowContent({ record, onRename }: Prop
   const description = describeCalculation(record.calculation, t);
   const totalText = formatCents(record.totalCents);
   return (
-    // The key keeps a recycled row from inheriting the swipe position of another record.
-    <SwipeToDelete key={record.id} testID="saved-row" onDelete={deleteAction.onPress}>
+    <SwipeToDelete recordId={record.id} testID="saved-row" onDelete={deleteAction.onPress}>
       <View style={styles.row}>
         <Touchable
           aria-label={appendProLabel(`${record.title}, ${description}, ${totalText}`, isLocked)}
@@ -71,6 +70,8 @@ export const SavedRow = memo(function SavedRowContent({ record, onRename }: Prop
           </View>
         </Touchable>
         <MenuButton
+          // An open menu must not pass to another record when the row is recycled.
+          key={record.id}
           icon="dots-vertical"
           color="textMuted"
           label={`${t('saved.actions')}, ${record.title}`}

@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
 import { createThemedStyles } from '../../context/theme/theme';
@@ -24,12 +26,16 @@ function renderBackground(progress: SharedValue<number>): ReactElement {
   return <DeletionBackground progress={progress} />;
 }
 
-type Props = { testID: string; onDelete: () => void; children: ReactNode };
+type Props = { recordId: string; testID: string; onDelete: () => void; children: ReactNode };
 
-export function SwipeToDelete({ testID, onDelete, children }: Props): ReactElement {
+export function SwipeToDelete({ recordId, testID, onDelete, children }: Props): ReactElement {
   const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // A recycled row must not inherit the swipe position of another record.
+  useLayoutEffect(() => swipeableRef.current?.reset(), [recordId]);
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
       testID={testID}
       rightThreshold={DELETION_DISTANCE}
       overshootRight={false}

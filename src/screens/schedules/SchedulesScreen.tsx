@@ -50,9 +50,6 @@ export function SchedulesScreen(): ReactElement {
   const hasItems = items.length > 0;
 
   useEffect(prepareScheduleSearch, []);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [schedule, query]);
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
@@ -114,7 +111,8 @@ export function SchedulesScreen(): ReactElement {
     >
       {hasItems ? (
         <ScheduleList
-          ref={listRef}
+          listRef={listRef}
+          scrollKey={`${schedule} ${query}`}
           items={items}
           query={query}
           header={

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -21,12 +21,7 @@ type Props = {
   updateForm: (changes: Partial<SimpleForm>) => void;
 };
 
-/** Memoized, so that typing a value does not render its chips. */
-export const FeeRateField = memo(function FeeRateFieldContent({
-  text,
-  error,
-  updateForm,
-}: Props): ReactElement {
+export function FeeRateField({ text, error, updateForm }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>
@@ -49,7 +44,7 @@ export const FeeRateField = memo(function FeeRateFieldContent({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { paddingBottom: SPACING.large },

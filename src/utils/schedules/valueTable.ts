@@ -1,4 +1,4 @@
-import { calculateFeeCents, rateValue } from '../fees/invoice/feeLines';
+import { calculateFeeCents, createRatedValue } from '../fees/invoice/feeLines';
 import { type FeeTable, findValueBracket, type ValueBracket } from '../law/feeTables';
 import { getLimit } from '../law/lawData';
 import type { LawVersion } from '../law/lawVersions';
@@ -28,7 +28,7 @@ export function createValueTable(table: FeeTable, lawVersion: LawVersion): Value
     rows.push({
       ...bracket,
       proceedingsFeeCents: calculateFeeCents(
-        rateValue({ table, lawVersion }, proceedingsRateThousandths, valueCents),
+        createRatedValue({ table, lawVersion }, proceedingsRateThousandths, valueCents),
       ),
       isOpenEnded: table === 'legalAid' && bracket.upToCents === maximumValueCents,
     });

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { allocateCosts } from '../fees/allocation/allocateCosts';
-import { compareOutcomes } from '../fees/allocation/compareOutcomes';
+import { assumeContestedCase, compareOutcomes } from '../fees/allocation/compareOutcomes';
 import type { CostAllocation, StageAllocation } from '../fees/allocation/costAllocation';
 import type { CivilCalculation, CivilInput } from '../fees/civil/civilInput';
 import { getExtraValueCents } from '../fees/civil/procedureFacts';
@@ -89,6 +89,9 @@ function describeOutcomes(calculation: CivilCalculation, t: TFunction): Allocati
     ],
     remarks: [
       t('allocation.outcome.assumption', { rule }),
+      ...(assumeContestedCase(calculation.input) === calculation.input
+        ? []
+        : [t('allocation.outcome.withOpposingLawyer')]),
       ...(hasExtraValue ? [t('allocation.outcome.withoutExtraValue')] : []),
     ],
   };

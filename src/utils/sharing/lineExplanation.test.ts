@@ -1,6 +1,6 @@
 import { listCaseCalculations, listLines } from '../../../test/fixtures/caseLines';
 import { type CostLine, createLine } from '../fees/invoice/costLine';
-import { createRateLine, rateValue } from '../fees/invoice/feeLines';
+import { createRateLine, createRatedValue } from '../fees/invoice/feeLines';
 import { createI18n } from '../i18n/createI18n';
 import { describeLine } from './lineDescription';
 import { explainLine } from './lineExplanation';
@@ -81,7 +81,7 @@ test('a fee below the minimum ends with the minimum', () => {
 test('a rerun below the minimum shows the minimum before the fee already charged', () => {
   const line = createLine('rerunCourtFee', 'KV', '1210', 0, {
     kind: 'rerun',
-    rated: rateValue({ ...TARIFF, table: 'gkg' }, 250, 50_000),
+    rated: createRatedValue({ ...TARIFF, table: 'gkg' }, 250, 50_000),
     chargedValueCents: 50_000,
     chargedFeeCents: 1500,
   });
@@ -115,7 +115,7 @@ test('a credit reduced by a joint limit first shows its full amount', () => {
   const line = createLine('feeCredit', 'VV', '2300', -19_337, {
     kind: 'credit',
     provision: '§ 15a Abs. 2 RVG',
-    rated: rateValue(TARIFF, 650, 500_000),
+    rated: createRatedValue(TARIFF, 650, 500_000),
     unlimitedCents: 19_337,
     absorbedCents: 0,
   });

@@ -53,3 +53,8 @@ test('the awarded business fee counts only on a win', () => {
     settledBurdenCents: 340_900,
   });
 });
+
+test('an opponent who defaulted without a lawyer has one in the contested outcomes', () => {
+  const input = { opponent: { hasLawyer: false }, instances: [{ ...FIRST, ending: 'default' }] };
+  expect(compareCase(input)?.lostBurdenCents).toBe(477_600);
+});

@@ -64,6 +64,16 @@ export function calculateOutcomeBurdens(
   };
 }
 
+/** An opponent who defaulted without a lawyer would have had one in a contested case. */
+export function assumeContestedCase(input: CivilInput): CivilInput {
+  const lastInstance = input.instances[input.instances.length - 1];
+  const hasDefaulted =
+    lastInstance?.ending === 'default' && lastInstance.defaultingParty === 'opponent';
+  return hasDefaulted && !input.opponent.hasLawyer
+    ? { ...input, opponent: { ...input.opponent, hasLawyer: true } }
+    : input;
+}
+
 /**
  * The three outcomes side by side; null without an instance. The settlement takes the case's rule if
  * the case is settled in full, and otherwise that of § 98 ZPO.
@@ -78,5 +88,9 @@ export function compareOutcomes(
   }
   const isSettled = lastInstance.ending === 'settlement' && !isPartialSettlement(lastInstance);
   const agreedRule = isSettled ? lastInstance.costRule : undefined;
-  return calculateOutcomeBurdens(input, options, agreedRule ?? EACH_BEARS_OWN_COSTS);
+  return calculateOutcomeBurdens(
+    assumeContestedCase(input),
+    options,
+    agreedRule ?? EACH_BEARS_OWN_COSTS,
+  );
 }

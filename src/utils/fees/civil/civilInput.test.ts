@@ -93,6 +93,11 @@ test.each([
     { outOfCourt: { disputeValueCents: 500_000, awardedValueCents: 500_001 } },
   ],
   [
+    'onlineValueAboveMaximum',
+    'courtBranch',
+    { courtBranch: 'online', disputeValueCents: 1_000_001 },
+  ],
+  [
     'onlineProcedureUnavailable',
     'courtBranch',
     { courtBranch: 'online', instances: [{ ...FIRST, lawVersions: { court: '2021-01-01' } }] },

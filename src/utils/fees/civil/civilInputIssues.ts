@@ -1,3 +1,4 @@
+import { getLimit } from '../../law/lawData';
 import { findScheduleAmount } from '../../law/schedules';
 import type { FieldIssue } from '../fieldIssues';
 import type { CivilInput, InstanceInput } from './civilInput';
@@ -18,7 +19,20 @@ function findCaseIssues(input: CivilInput): FieldIssue[] {
   if (input.courtBranch === 'online' && instances.some(isBeforeOnlineProcedure)) {
     issues.push({ message: 'onlineProcedureUnavailable', path: ['courtBranch'] });
   }
+  if (input.courtBranch === 'online' && instances.some(isAboveOnlineLimit)) {
+    issues.push({ message: 'onlineValueAboveMaximum', path: ['courtBranch'] });
+  }
   return issues;
+}
+
+/** § 1122 Abs. 2 ZPO limits the online procedure to the local court's jurisdiction by value. */
+function isAboveOnlineLimit(instance: InstanceInput): boolean {
+  const { level, disputeValueCents, lawVersions } = instance;
+  return (
+    level === 'first' &&
+    !isBeforeOnlineProcedure(instance) &&
+    disputeValueCents > getLimit('maximumOnlineValueCents', lawVersions.court)
+  );
 }
 
 function isBeforeOnlineProcedure({ level, lawVersions }: InstanceInput): boolean {

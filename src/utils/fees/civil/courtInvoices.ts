@@ -5,7 +5,7 @@ import {
   createCapLine,
   createCreditLine,
   createScheduleLine,
-  rateValue,
+  createRatedValue,
   type Tariff,
 } from '../invoice/feeLines';
 import { buildCourtInvoice, type Invoice } from '../invoice/invoice';
@@ -85,9 +85,11 @@ function getChargedValueCents(input: CivilInput, rerun: InstanceInput): number {
 function createRerunLine(input: CivilInput, rerun: InstanceInput, code: string): CostLine {
   const tariff = getTariff(rerun);
   const rateThousandths = getRateThousandths('KV', code, tariff.lawVersion);
-  const rated = rateValue(tariff, rateThousandths, rerun.disputeValueCents);
+  const rated = createRatedValue(tariff, rateThousandths, rerun.disputeValueCents);
   const chargedValueCents = getChargedValueCents(input, rerun);
-  const chargedFeeCents = calculateFeeCents(rateValue(tariff, rateThousandths, chargedValueCents));
+  const chargedFeeCents = calculateFeeCents(
+    createRatedValue(tariff, rateThousandths, chargedValueCents),
+  );
   const amountCents = Math.max(calculateFeeCents(rated) - chargedFeeCents, 0);
   return createLine('rerunCourtFee', 'KV', code, amountCents, {
     kind: 'rerun',
@@ -131,9 +133,9 @@ function createSettlementLines(input: CivilInput, instance: InstanceInput): Cost
     ? Math.max(instance.disputeValueCents, getChargedValueCents(input, instance))
     : instance.disputeValueCents;
   const capLine = createCapLine(
-    calculateFeeCents(rateValue(tariff, generalRateThousandths, generalValueCents)) +
+    calculateFeeCents(createRatedValue(tariff, generalRateThousandths, generalValueCents)) +
       line.amountCents,
-    rateValue(tariff, generalRateThousandths, generalValueCents + extraValueCents),
+    createRatedValue(tariff, generalRateThousandths, generalValueCents + extraValueCents),
   );
   return capLine ? [line, capLine] : [line];
 }

@@ -4,7 +4,7 @@ import {
   createCapLine,
   createRateLine,
   createScheduleLine,
-  rateValue,
+  createRatedValue,
   type Tariff,
 } from '../invoice/feeLines';
 import type { Invoice, Side } from '../invoice/invoice';
@@ -35,7 +35,7 @@ function appendCapLine(
 ): void {
   const capLine = createCapLine(
     sumLineCents(lines),
-    rateValue(tariff, rateThousandths, valueCents),
+    createRatedValue(tariff, rateThousandths, valueCents),
   );
   if (capLine) {
     lines.push(capLine);

@@ -4,7 +4,7 @@ import {
   calculateUnboundedCents,
   createCreditLine,
   type Credit,
-  rateValue,
+  createRatedValue,
 } from '../invoice/feeLines';
 import type { Side } from '../invoice/invoice';
 import type { CivilInput, InstanceInput } from './civilInput';
@@ -34,7 +34,7 @@ function createCredit(
 ): Credit {
   // Legal aid does not cover out-of-court work, so a business fee is always a § 13 fee.
   const table = earlierFee.type === 'businessFee' ? 'rvg' : target.table;
-  const rated = rateValue(
+  const rated = createRatedValue(
     { table, lawVersion: earlierFee.lawVersion },
     rateThousandths,
     Math.min(earlierFee.valueCents, target.fee.valueCents),

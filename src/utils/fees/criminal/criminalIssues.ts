@@ -13,12 +13,12 @@ function createStageIssue(
 }
 
 /** True for the stages whose codes follow from the fine in a regulatory matter. */
-export function dependsOnFine({ level }: Pick<StageInput, 'level'>): boolean {
+export function isFineRequired({ level }: Pick<StageInput, 'level'>): boolean {
   return level === 'preliminary' || level === 'first';
 }
 
 /** True for the stages in which a code follows from the court in a criminal matter. */
-export function dependsOnCourt({
+export function isCourtRequired({
   level,
   hasDisposalFee,
 }: Pick<StageInput, 'level' | 'hasDisposalFee'>): boolean {
@@ -29,11 +29,11 @@ export function dependsOnCourt({
 function findMissingFieldIssues(input: CriminalInput): FieldIssue[] {
   const { procedureType, court, fineCents, stages } = input;
   if (procedureType === 'regulatory') {
-    return stages.some(dependsOnFine) && fineCents === undefined
+    return stages.some(isFineRequired) && fineCents === undefined
       ? [{ path: ['input', 'fineCents'], message: 'fineRequired' }]
       : [];
   }
-  return stages.some(dependsOnCourt) && court === undefined
+  return stages.some(isCourtRequired) && court === undefined
     ? [{ path: ['input', 'court'], message: 'criminalCourtRequired' }]
     : [];
 }

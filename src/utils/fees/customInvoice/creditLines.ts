@@ -6,7 +6,7 @@ import {
   calculateUnboundedCents,
   createCreditLine,
   type Credit,
-  rateValue,
+  createRatedValue,
   type Tariff,
 } from '../invoice/feeLines';
 import type { CreditInput, FeeItem } from './customInvoiceInput';
@@ -30,7 +30,7 @@ function resolveCredit(credit: CreditInput, target: FeeItem, tariff: Tariff): Cr
   if (credit.kind === 'amount') {
     return { ...commonFields, rated: null, amountCents: credit.amountCents };
   }
-  const rated = rateValue(
+  const rated = createRatedValue(
     { table: tariff.table, lawVersion: credit.lawVersion ?? tariff.lawVersion },
     convertToThousandths(credit.rate),
     Math.min(credit.valueCents, target.valueCents ?? Infinity),
@@ -55,7 +55,7 @@ function calculateValueLimitCents(
   const lawVersion = LAW_VERSIONS.filter(version =>
     ratedValues.some(rated => rated.lawVersion === version),
   ).pop();
-  const ratedLimit = rateValue(
+  const ratedLimit = createRatedValue(
     { table: tariff.table, lawVersion: lawVersion ?? tariff.lawVersion },
     Math.max(...ratedValues.map(rated => rated.rateThousandths)),
     Math.min(

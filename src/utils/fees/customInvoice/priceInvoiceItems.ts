@@ -1,7 +1,7 @@
 import type { LawVersion } from '../../law/lawVersions';
 import { sumBy } from '../../money/arithmetic';
 import { type CostLine, sumLineCents } from '../invoice/costLine';
-import { createCapLine, rateValue, type Tariff } from '../invoice/feeLines';
+import { createCapLine, createRatedValue, type Tariff } from '../invoice/feeLines';
 import { createCreditLines } from './creditLines';
 import type { CustomInvoiceInput, FeeItem } from './customInvoiceInput';
 import { type FeePricing, getFeePricing, getFeeTable } from './feePricing';
@@ -22,7 +22,7 @@ export type PricedInvoice = {
 function createItemCapLine(cappedItems: PricedItem[], tariff: Tariff): CostLine | null {
   const lines = cappedItems.flatMap(pricedItem => pricedItem.lines);
   const ratedValues = lines.flatMap(({ basis }) => (basis.kind === 'rate' ? [basis.rated] : []));
-  const ratedLimit = rateValue(
+  const ratedLimit = createRatedValue(
     tariff,
     Math.max(...ratedValues.map(rated => rated.rateThousandths)),
     sumBy(ratedValues, rated => rated.baseValueCents),

@@ -4,7 +4,7 @@ import {
   createCreditLine,
   createRateLine,
   createScheduleLine,
-  rateValue,
+  createRatedValue,
 } from './feeLines';
 
 // Anlage 2 RVG and GKG, 2025: the 1.0 fees are 51.50 and 40.00 on 500 €, 652.00 and 283.00 on 10,000 €.
@@ -35,7 +35,7 @@ describe('a value-based fee', () => {
   });
 
   test('caps its value at 30 million', () => {
-    expect(rateValue(RVG, 1000, 4_000_000_000).baseValueCents).toBe(3_000_000_000);
+    expect(createRatedValue(RVG, 1000, 4_000_000_000).baseValueCents).toBe(3_000_000_000);
   });
 });
 
@@ -68,15 +68,15 @@ test.each([
 
 describe('a cap', () => {
   test('does not arise at the limit', () => {
-    expect(createCapLine(84_760, rateValue(RVG, 1300, 1_000_000))).toBeNull();
+    expect(createCapLine(84_760, createRatedValue(RVG, 1300, 1_000_000))).toBeNull();
   });
 
   test('deducts the excess', () => {
-    expect(createCapLine(84_761, rateValue(RVG, 1300, 1_000_000))?.amountCents).toBe(-1);
+    expect(createCapLine(84_761, createRatedValue(RVG, 1300, 1_000_000))?.amountCents).toBe(-1);
   });
 
   test('cites the GKG for a court fee', () => {
-    expect(createCapLine(30_000, rateValue(GKG, 1000, 1_000_000))?.basis).toMatchObject({
+    expect(createCapLine(30_000, createRatedValue(GKG, 1000, 1_000_000))?.basis).toMatchObject({
       provision: '§\u00A036 Abs.\u00A03 GKG',
     });
   });

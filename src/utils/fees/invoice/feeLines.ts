@@ -10,7 +10,7 @@ import { type CostLine, createLine, type LineType, type RatedValue } from './cos
 export type Tariff = { table: FeeTable; lawVersion: LawVersion };
 
 /** Looks up the 1.0 fee. The value is capped under § 22 Abs. 2 RVG and § 39 Abs. 2 GKG. */
-export function rateValue(
+export function createRatedValue(
   { table, lawVersion }: Tariff,
   rateThousandths: number,
   valueCents: number,
@@ -92,7 +92,7 @@ export function createRateLine(
   valueCents: number,
   increaseThousandths = 0,
 ): CostLine {
-  const rated = rateValue(tariff, rateThousandths + increaseThousandths, valueCents);
+  const rated = createRatedValue(tariff, rateThousandths + increaseThousandths, valueCents);
   const entryAmount = findScheduleAmount(getSchedule(tariff), code, tariff.lawVersion);
   return createRatedLine(type, code, rated, increaseThousandths, entryAmount);
 }
@@ -104,7 +104,7 @@ export function createFreeRateLine(
   valueCents: number,
   increaseThousandths = 0,
 ): CostLine {
-  const rated = rateValue(tariff, rateThousandths + increaseThousandths, valueCents);
+  const rated = createRatedValue(tariff, rateThousandths + increaseThousandths, valueCents);
   const { amountCents, basis } = createRatedLine(
     'valueFee',
     '',
@@ -124,7 +124,11 @@ export function createScheduleLine(
   increaseThousandths = 0,
 ): CostLine {
   const entryAmount = getScheduleAmount(getSchedule(tariff), code, tariff.lawVersion, 'rate');
-  const rated = rateValue(tariff, entryAmount.rateThousandths + increaseThousandths, valueCents);
+  const rated = createRatedValue(
+    tariff,
+    entryAmount.rateThousandths + increaseThousandths,
+    valueCents,
+  );
   return createRatedLine(type, code, rated, increaseThousandths, entryAmount);
 }
 

@@ -25,28 +25,35 @@ export function hasEarlierStage(form: CivilForm): boolean {
   return isOutOfCourtActive(form) || isPaymentOrderActive(form);
 }
 
-function isPartialSettlement(form: CivilForm, instance: InstanceForm): boolean {
+/** What a partial settlement leaves in dispute; null if the instance does not end by one. */
+export function findRemainingValueCents(form: CivilForm, instance: InstanceForm): number | null {
+  const settledValueCents =
+    instance.ending === 'settlement' ? findFieldValue('amount', instance.settledValue) : null;
+  if (settledValueCents === null) {
+    return null;
+  }
   const valueCents =
     findFieldValue('amount', instance.disputeValue) ?? findFieldValue('amount', form.disputeValue);
-  const settledValueCents = findFieldValue('amount', instance.settledValue);
-  return (
-    instance.ending === 'settlement' &&
-    valueCents !== null &&
-    settledValueCents !== null &&
-    settledValueCents < valueCents
-  );
+  return valueCents !== null && settledValueCents < valueCents
+    ? valueCents - settledValueCents
+    : null;
+}
+
+function summarizeInstances(
+  form: CivilForm,
+  instances: InstanceForm[],
+): Parameters<typeof getNextInstanceOptions>[0] {
+  return instances.map(instance => ({
+    level: instance.level,
+    isRemitted: instance.isRemitted,
+    ending: instance.ending,
+    isPartialSettlement: findRemainingValueCents(form, instance) !== null,
+  }));
 }
 
 /** The instances that can follow `instances`. */
 export function getFollowingOptions(form: CivilForm, instances: InstanceForm[]): InstanceOption[] {
-  return getNextInstanceOptions(
-    instances.map(instance => ({
-      level: instance.level,
-      isRemitted: instance.isRemitted,
-      ending: instance.ending,
-      isPartialSettlement: isPartialSettlement(form, instance),
-    })),
-  );
+  return getNextInstanceOptions(summarizeInstances(form, instances));
 }
 
 /** The leading instances that can occur; none follows a settlement, for example. */
@@ -54,11 +61,12 @@ export function getActiveInstances(form: CivilForm): InstanceForm[] {
   if (isSettledOutOfCourt(form) || (hasEarlierStage(form) && !form.hasLawsuit)) {
     return [];
   }
-  const impossibleIndex = form.instances.findIndex(
-    (instance, index) =>
+  const summaries = summarizeInstances(form, form.instances);
+  const impossibleIndex = summaries.findIndex(
+    ({ level, isRemitted }, index) =>
       index > 0 &&
-      !getFollowingOptions(form, form.instances.slice(0, index)).some(
-        option => option.level === instance.level && option.isRemitted === instance.isRemitted,
+      !getNextInstanceOptions(summaries.slice(0, index)).some(
+        option => option.level === level && option.isRemitted === isRemitted,
       ),
   );
   return impossibleIndex < 0 ? form.instances : form.instances.slice(0, impossibleIndex);
@@ -75,12 +83,11 @@ export function canAwardBusinessFee(form: CivilForm): boolean {
 
 /** An opponent who defaults in the only instance usually has no lawyer; an appeal needs one (§ 78 ZPO). */
 export function isOpponentDefaulting(form: CivilForm): boolean {
+  if (form.instances[0]?.ending !== 'default') {
+    return false;
+  }
   const [instance, ...laterInstances] = getActiveInstances(form);
-  return (
-    instance?.ending === 'default' &&
-    instance.defaultingParty === 'opponent' &&
-    laterInstances.length === 0
-  );
+  return instance?.defaultingParty === 'opponent' && laterInstances.length === 0;
 }
 
 export function hasLawyer(form: CivilForm, side: Side): boolean {
@@ -130,6 +137,7 @@ export function getApplicableQuestions(
     contestedHearing:
       form.courtBranch === 'labour' &&
       isFirst &&
+      !isRemitted &&
       hearingCount > 0 &&
       (isAbandoned || ending === 'acknowledgment'),
     settlementConference: lacksHearingFee || (ending === 'default' && hearingCount < 2),

@@ -1,4 +1,4 @@
-import { dependsOnCourt, dependsOnFine } from '../../fees/criminal/criminalIssues';
+import { isCourtRequired, isFineRequired } from '../../fees/criminal/criminalIssues';
 import { type ProcedureType, STAGE_LEVELS, type StageLevel } from '../../fees/criminal/feeCodes';
 import { listRangeFees, type RangeFee } from '../../fees/criminal/rangeFees';
 import { MAXIMUM_REPETITION_COUNT } from '../../fees/inputSchemas';
@@ -27,14 +27,14 @@ export function listActiveLevels(form: CriminalForm): StageLevel[] {
 export function needsCourt(form: CriminalForm): boolean {
   return (
     form.procedureType === 'criminal' &&
-    listActiveLevels(form).some(level => dependsOnCourt({ ...form[level], level }))
+    listActiveLevels(form).some(level => isCourtRequired({ ...form[level], level }))
   );
 }
 
 /** The active stages whose fees depend on the fine. */
 export function listFineLevels(form: CriminalForm): StageLevel[] {
   return form.procedureType === 'regulatory'
-    ? listActiveLevels(form).filter(level => dependsOnFine({ level }))
+    ? listActiveLevels(form).filter(level => isFineRequired({ level }))
     : [];
 }
 

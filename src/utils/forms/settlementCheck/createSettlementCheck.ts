@@ -1,4 +1,4 @@
-import { compareOutcomes } from '../../fees/allocation/compareOutcomes';
+import { assumeContestedCase, compareOutcomes } from '../../fees/allocation/compareOutcomes';
 import type { CalculationOf } from '../../fees/calculation';
 import type { CivilCalculation } from '../../fees/civil/civilInput';
 import { DEFAULT_WIN_PROBABILITY_PERCENT } from './settlementCheckForm';
@@ -8,15 +8,17 @@ export function createSettlementCheck(
   civil: CivilCalculation,
 ): CalculationOf<'settlementCheck'> | null {
   const outcomes = compareOutcomes(civil.input, civil);
+  const { instances } = civil.input;
   return (
     outcomes && {
       ...civil,
       kind: 'settlementCheck',
       input: {
-        civil: civil.input,
+        civil: assumeContestedCase(civil.input),
         winProbabilityPercent: DEFAULT_WIN_PROBABILITY_PERCENT,
         settlementCostRule: outcomes.settlementCostRule,
-        claimCents: civil.input.disputeValueCents,
+        // An appeal may be about only part of the claim.
+        claimCents: (instances[instances.length - 1] ?? civil.input).disputeValueCents,
       },
     }
   );

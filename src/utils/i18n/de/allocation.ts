@@ -38,6 +38,7 @@ export const allocation = {
     won: 'Gewonnen',
     lost: 'Verloren',
     settled: 'Vergleich',
+    withOpposingLawyer: 'Unterstellt ist ein streitiges Verfahren mit einem Anwalt des Gegners.',
     withoutExtraValue: 'Der Mehrwert bleibt hier außer Betracht.',
     assumption: 'Nur Kosten, ohne Hauptforderung. Beim Vergleich: {{rule}}.',
   },

@@ -22,7 +22,7 @@ export const civil = {
   branchDescription: {
     civil: 'Amts- oder Landgericht',
     labour: 'In erster Instanz keine Erstattung der Anwaltskosten',
-    online: 'Vor dem Amtsgericht, seit 23.12.2025',
+    online: 'Zahlungsklagen bis 10.000 € vor dem Amtsgericht',
   },
   side: {
     own: 'Mandant',
@@ -98,6 +98,11 @@ export const civil = {
     remove: 'Instanz entfernen',
     removeTitle: 'Instanz entfernen?',
     removeMessage: 'Ihre Angaben zu dieser Instanz werden verworfen.',
+    replaceTitle: 'Spätere Instanzen ersetzen?',
+    replaceMessage: 'Ihre bisherigen Angaben zu den späteren Instanzen werden verworfen.',
+    ownCostRule:
+      'Für diese Instanz gilt Ihre Kostenregel aus der Kostenverteilung, unabhängig von der Beendigung.',
+    resetCostRule: 'Regelfall verwenden',
     inactive:
       'Nach dieser Beendigung folgt keine weitere Instanz. Ihre Angaben zu späteren Instanzen bleiben erhalten, werden aber nicht berechnet.',
   },

@@ -9,6 +9,8 @@ export const civilErrors = {
     'Der zugesprochene Wert darf den außergerichtlichen Gegenstandswert nicht übersteigen.',
   onlineProcedureUnavailable:
     'Das Online-Verfahren gibt es erst seit dem 23.12.2025. Bitte wählen Sie für das Gericht das Gebührenrecht 2025.',
+  onlineValueAboveMaximum:
+    'Das Online-Verfahren steht nur für Zahlungsklagen bis 10.000 € offen (§ 1122 Abs. 2 ZPO).',
   remittalWithoutEarlierInstance:
     'Zurückverwiesen werden kann nur an eine Instanz, die mit der Sache schon befasst war.',
   instanceOutOfOrder: 'Ohne Zurückverweisung kann nur eine höhere Instanz folgen.',

@@ -45,6 +45,7 @@ export const common = {
   findValue: 'Ermitteln',
   bracketWarning:
     'Der Wert liegt nur {{excess}} über der Stufe bis {{bound}}. Das erhöht die 1,0-Gebühr beim Anwalt um {{lawyerDifference}} und beim Gericht um {{courtDifference}}.',
+  useSettingsVatRate: 'Mit {{percent}} rechnen',
   ownVatRate: 'Diese Berechnung behält ihren Umsatzsteuersatz von {{percent}}.',
   problem: {
     invalid: 'Bitte Eingaben prüfen',

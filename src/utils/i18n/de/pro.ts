@@ -18,6 +18,9 @@ export const pro = {
   },
   unlock: 'PRO freischalten',
   removeOptions: 'Optionen entfernen',
+  removeOptionsTitle: 'PRO-Optionen entfernen?',
+  removeOptionsMessage: 'Ihre Angaben zu diesen Optionen werden verworfen: {{features}}.',
+  removeDefaultLawMessage: 'Auch die Vorgabe in den Optionen wechselt zum aktuellen Gebührenrecht.',
   lockedDraftTitle: 'Dieser Entwurf nutzt PRO',
   lockedDraftMessage:
     'Enthalten: {{features}}. Schalten Sie PRO frei, oder entfernen Sie diese Optionen; die Summe kann sich dadurch ändern.',

@@ -5,6 +5,7 @@ export const saved = {
   titleWriteFailed:
     'Nicht gespeichert. Bitte prüfen Sie den freien Speicher Ihres Geräts und versuchen Sie es erneut.',
   update: 'Aktualisieren',
+  saveAsNew: 'Als neue Berechnung speichern',
   saveCopy: 'Als Kopie speichern',
   original: {
     editable:

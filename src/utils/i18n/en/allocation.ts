@@ -39,6 +39,7 @@ export const allocation: typeof german = {
     won: 'Won',
     lost: 'Lost',
     settled: 'Settled',
+    withOpposingLawyer: 'This assumes a contested case in which the opponent has a lawyer.',
     withoutExtraValue: 'The additional value is left out here.',
     assumption: 'Costs only, without the claim itself. If settled: {{rule}}.',
   },

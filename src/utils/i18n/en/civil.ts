@@ -24,7 +24,7 @@ export const civil: typeof german = {
   branchDescription: {
     civil: 'Local or regional court',
     labour: 'No recovery of lawyers’ fees at first instance',
-    online: 'Before the local court, since 23.12.2025',
+    online: 'Money claims up to 10.000 € in the local court',
   },
   side: {
     own: 'Client',
@@ -100,6 +100,11 @@ export const civil: typeof german = {
     remove: 'Remove instance',
     removeTitle: 'Remove instance?',
     removeMessage: 'Your entries for this instance will be discarded.',
+    replaceTitle: 'Replace later instances?',
+    replaceMessage: 'Your previous entries for the later instances will be discarded.',
+    ownCostRule:
+      'Your cost rule from the cost allocation applies to this instance, whatever its ending.',
+    resetCostRule: 'Use the default rule',
     inactive:
       'No further instance follows this ending. Your entries for later instances are kept but not calculated.',
   },

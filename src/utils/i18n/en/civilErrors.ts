@@ -10,6 +10,8 @@ export const civilErrors: typeof german = {
   awardedValueAboveValue: 'The awarded value cannot exceed the out-of-court value.',
   onlineProcedureUnavailable:
     'The online procedure has existed only since 23 December 2025. Please choose the 2025 fee law for the court.',
+  onlineValueAboveMaximum:
+    'The online procedure is open only to money claims up to 10.000 € (§ 1122 Abs. 2 ZPO).',
   remittalWithoutEarlierInstance:
     'A case can be remitted only to an instance that has already heard it.',
   instanceOutOfOrder: 'Without a remittal, only a higher instance can follow.',

@@ -47,6 +47,7 @@ export const common: typeof german = {
   findValue: 'Work out',
   bracketWarning:
     'The value is only {{excess}} above the bracket up to {{bound}}. That raises the lawyer’s 1,0 fee by {{lawyerDifference}} and the court’s by {{courtDifference}}.',
+  useSettingsVatRate: 'Calculate with {{percent}}',
   ownVatRate: 'This calculation keeps its VAT rate of {{percent}}.',
   problem: {
     invalid: 'Please check entries',

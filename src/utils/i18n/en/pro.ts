@@ -20,6 +20,9 @@ export const pro: typeof german = {
   },
   unlock: 'Unlock PRO',
   removeOptions: 'Remove options',
+  removeOptionsTitle: 'Remove PRO options?',
+  removeOptionsMessage: 'Your entries for these options will be discarded: {{features}}.',
+  removeDefaultLawMessage: 'The default in Settings also changes to the current fee law.',
   lockedDraftTitle: 'This draft uses PRO',
   lockedDraftMessage:
     'It contains: {{features}}. Unlock PRO, or remove these options; the total may change as a result.',

@@ -6,6 +6,7 @@ export const saved: typeof german = {
   titleLabel: 'Title or file reference',
   titleWriteFailed: 'Not saved. Please check the free storage on your device and try again.',
   update: 'Update',
+  saveAsNew: 'Save as a new calculation',
   saveCopy: 'Save as a copy',
   original: {
     editable:
