@@ -8,7 +8,7 @@ const RECORD = createRecord('Miete');
 function createStore() {
   const storage = createMemoryStorage(createStoredItems(RECORD));
   const clock = createFakeClock(new Date(2027, 2, 1));
-  return createSavedCalculationStore({ storage, clock }).getState;
+  return createSavedCalculationStore({ storage, clock }, () => {}).getState;
 }
 
 test('lists a calculation that is saved while the others load', async () => {

@@ -193,12 +193,19 @@ describe('a reopened calculation', () => {
     await chooseRowAction('Miete', 'Löschen');
     await advanceTime(elapsedMs);
     await openTab('Simple');
-    await press('Speichern');
-    expect(screen.getByText(/wurde gelöscht/)).toBeOnTheScreen();
-    await press('Speichern');
+    await saveAs('Miete');
     await advanceTime(10_000);
     await openTab('Saved');
     expect(screen.getByTestId('saved-row')).toHaveTextContent(/Miete.*919,10\s€/);
+  });
+
+  test('says during the undo period that its original was deleted', async () => {
+    await editSavedRecord();
+    await openTab('Saved');
+    await chooseRowAction('Miete', 'Löschen');
+    await openTab('Simple');
+    await press('Speichern');
+    expect(screen.getByText(/wurde gelöscht/)).toBeOnTheScreen();
   });
 
   test('cannot be updated once it is read-only', async () => {
