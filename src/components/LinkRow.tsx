@@ -79,13 +79,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    columnGap: SPACING.tiny,
+    paddingVertical: SPACING.medium,
   },
-  label: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
-  value: {
-    flexShrink: 1,
-    paddingVertical: SPACING.tiny,
-    paddingLeft: SPACING.tiny,
-    textAlign: 'right',
-  },
+  // The label's own padding would separate it from a value on the next line.
+  label: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', marginVertical: -SPACING.medium },
+  value: { flexShrink: 1 },
 });

@@ -33,14 +33,16 @@ export function StageSection({
   const totalText = formatCents(stage.totalCents);
 
   function renderInvoice(invoice: Invoice, differenceCents?: number): ReactElement {
-    const canCopy = invoice.party === 'own' && stage.type !== 'customInvoice';
+    const isCopyable = invoice.party === 'own' && stage.type !== 'customInvoice';
     return (
       <InvoiceCard
         testID={`invoice-${stage.id}-${invoice.party}-${invoice.role}-${invoice.payer}`}
         title={getInvoiceTitle(invoice, calculation.kind, t)}
         invoice={invoice}
         shouldNameLaw={shouldNameLaw}
-        action={canCopy && <EditAsInvoiceButton invoice={invoice} vatRate={calculation.vatRate} />}
+        action={
+          isCopyable && <EditAsInvoiceButton invoice={invoice} vatRate={calculation.vatRate} />
+        }
       >
         {differenceCents !== undefined && (
           <AmountRow label={t('report.legalAidDifference')} amountCents={differenceCents} />
@@ -97,6 +99,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.small,
+    paddingVertical: SPACING.small,
   },
   title: { flexShrink: 1 },
 });
