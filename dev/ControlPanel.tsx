@@ -44,9 +44,9 @@ export function ControlPanel({
     billing.setBehavior(nextBehavior);
   }
 
-  function changeIsOffline(nextIsOffline: boolean): void {
-    setIsOffline(nextIsOffline);
-    storeConnectivity.setIsConnected(!nextIsOffline);
+  function changeIsOffline(isNowOffline: boolean): void {
+    setIsOffline(isNowOffline);
+    storeConnectivity.setIsConnected(!isNowOffline);
     billing.emitChange();
   }
 

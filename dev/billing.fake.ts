@@ -86,7 +86,7 @@ export function createFakeBilling({ clock, connectivity, account = 'free' }: Opt
     };
   }
 
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     if (!(await connectivity.checkIsConnected())) {
       throw new BillingError('offline', 'The fake connectivity is disconnected.');
     }
@@ -100,10 +100,12 @@ export function createFakeBilling({ clock, connectivity, account = 'free' }: Opt
 
   async function runTransaction(
     runDialog: DialogRunner,
-    confirm: () => BillingResult,
+    confirmTransaction: () => BillingResult,
   ): Promise<BillingResult> {
-    await connect();
-    return runDialog(async () => (behavior === 'cancel' ? { status: 'cancelled' } : confirm()));
+    await connectToStore();
+    return runDialog(async () =>
+      behavior === 'cancel' ? { status: 'cancelled' } : confirmTransaction(),
+    );
   }
 
   function completeTransaction(): BillingResult {
@@ -129,14 +131,14 @@ export function createFakeBilling({ clock, connectivity, account = 'free' }: Opt
 
   return {
     async getProduct() {
-      await connect();
+      await connectToStore();
       return { displayPrice: DISPLAY_PRICE };
     },
     startTrial: runDialog => runTransaction(runDialog, confirmTrial),
     purchase: runDialog => runTransaction(runDialog, confirmPurchase),
     restore: runDialog => runTransaction(runDialog, completeTransaction),
     async getEntitlement() {
-      await connect();
+      await connectToStore();
       return readEntitlement();
     },
     subscribe(listener) {

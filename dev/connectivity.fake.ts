@@ -12,8 +12,8 @@ export function createFakeConnectivity(): FakeConnectivity {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    setIsConnected(nextIsConnected) {
-      isConnected = nextIsConnected;
+    setIsConnected(isNowConnected) {
+      isConnected = isNowConnected;
       listeners.forEach(listener => listener(isConnected));
     },
   };

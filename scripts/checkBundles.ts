@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 import { buildReleaseBundle, PLATFORMS } from './releaseBundle';
 
-const MAX_BYTECODE_BYTES = 5_000_000;
+const MAXIMUM_BYTECODE_BYTES = 5_000_000;
 const DEVELOPMENT_MODULE_PATTERN = /^(dev|test)\//;
 const HERMESC_DIRECTORY_BY_HOST: Record<string, string> = {
   darwin: 'osx-bin',
@@ -40,9 +40,9 @@ for (const platform of PLATFORMS) {
   if (developmentPaths.length > 0) {
     reportFailure(`${platform}: the release bundle contains ${developmentPaths.join(', ')}`);
   }
-  if (bytecodeBytes > MAX_BYTECODE_BYTES) {
+  if (bytecodeBytes > MAXIMUM_BYTECODE_BYTES) {
     reportFailure(
-      `${platform}: ${bytecodeBytes} bytes of bytecode exceed the limit of ${MAX_BYTECODE_BYTES}`,
+      `${platform}: ${bytecodeBytes} bytes of bytecode exceed the limit of ${MAXIMUM_BYTECODE_BYTES}`,
     );
   }
 }

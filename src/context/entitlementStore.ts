@@ -178,7 +178,7 @@ export function createEntitlementStore(dependencies: Dependencies): EntitlementS
     }
 
     function restore(): Promise<BillingOutcome> {
-      const hadPro = get().hasPro;
+      const hasProAtStart = get().hasPro;
       return runOnline(async runDialog => {
         const result = await billing.restore(runDialog);
         if (result.status !== 'completed') {
@@ -186,7 +186,7 @@ export function createEntitlementStore(dependencies: Dependencies): EntitlementS
         }
         applyResponse(result.entitlement);
         const { state } = result.entitlement.ownership;
-        const isTrialRestored = !hadPro && get().hasPro;
+        const isTrialRestored = !hasProAtStart && get().hasPro;
         if (state === 'owned' || isTrialRestored) {
           return 'success';
         }

@@ -1,12 +1,13 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { findProFeatures, isProLawVersion, type ProFeature } from '../utils/billing/proFeatures';
 import type { CalculationKind, CalculationOf } from '../utils/fees/calculation';
 import type { CalculationOptions } from '../utils/fees/inputSchemas';
 import { FORM_DEFINITIONS, type Forms } from '../utils/forms/formDefinitions';
 import { type FieldErrors, getFormProblem } from '../utils/forms/formResult';
-import { getLawVersionInForce, type LawVersion } from '../utils/law/lawVersions';
+import type { LawVersion } from '../utils/law/lawVersions';
 import type { Draft } from '../utils/storage/drafts';
-import { useAppStores, useDrafts, useHasPro, useServices, useSettings } from './storeHooks';
+import { useAppStores, useDrafts, useHasPro, useSettings } from './storeHooks';
+import { useDefaultLawVersion } from './useDefaultLawVersion';
 
 /** A draft together with what follows from it. Nothing but the draft is stored. */
 export type Calculator<Kind extends CalculationKind> = {
@@ -25,15 +26,8 @@ export type Calculator<Kind extends CalculationKind> = {
   updateForm(changes: Partial<Forms[Kind]>): void;
   setLawVersion(lawVersion: LawVersion): void;
   removeProOptions(): void;
-  startOver(): void;
+  resetDraft(): void;
 };
-
-/** The version that a new calculation starts with. */
-export function useDefaultLawVersion(): LawVersion {
-  'use no memo'; // The clock changes without a render.
-  const { clock } = useServices();
-  return useSettings().defaultLawVersion ?? getLawVersionInForce(clock.getNow());
-}
 
 export function useCalculator<Kind extends CalculationKind>(kind: Kind): Calculator<Kind> {
   const stores = useAppStores();
@@ -46,6 +40,7 @@ export function useCalculator<Kind extends CalculationKind>(kind: Kind): Calcula
   const vatRate = draft.vatRate ?? settings.vatRate;
   const definition = FORM_DEFINITIONS[kind];
 
+  // React Compiler would cache both values together, and so replace `options` at every keystroke.
   const options = useMemo(() => ({ lawVersion, vatRate }), [lawVersion, vatRate]);
   const { calculation, errors } = useMemo(
     () => definition.parseForm(form, options),
@@ -55,10 +50,8 @@ export function useCalculator<Kind extends CalculationKind>(kind: Kind): Calcula
   const isLocked = lockedFeatures.length > 0;
 
   const actions = stores.drafts.getState();
-  const updateForm = useCallback(
-    (changes: Partial<Forms[Kind]>) => stores.drafts.getState().updateForm(kind, changes),
-    [stores, kind],
-  );
+  const updateForm = (changes: Partial<Forms[Kind]>): void =>
+    stores.drafts.getState().updateForm(kind, changes);
 
   function removeProOptions(): void {
     updateForm(definition.removeProOptions?.(form) ?? form);
@@ -83,6 +76,6 @@ export function useCalculator<Kind extends CalculationKind>(kind: Kind): Calcula
     updateForm,
     setLawVersion: nextLawVersion => actions.setLawVersion(kind, nextLawVersion),
     removeProOptions,
-    startOver: () => actions.resetDraft(kind),
+    resetDraft: () => actions.resetDraft(kind),
   };
 }

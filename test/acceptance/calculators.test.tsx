@@ -1,14 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
-import { fill, matchName, openTab, press, renderApp } from '../renderApp';
-
-async function selectLaw2021() {
-  await press('Gebührenrecht');
-  await press('Ab 01/2021', 'radio');
-}
+import { renderApp } from '../renderApp';
+import { getHeadline, matchName } from '../screenQueries';
+import { fillField, openTab, pressControl, selectLawVersion } from '../userActions';
 
 async function enterCivilValue(value: string) {
   await openTab('Civil');
-  await fill('Streitwert', value);
+  await fillField('Streitwert', value);
 }
 
 function getInvoice(stageId: string, party: string) {
@@ -17,33 +14,33 @@ function getInvoice(stageId: string, party: string) {
 
 test('acceptance check 1: the 1.0 fee on 5,000 € is 334.00 € under the 2021 law', async () => {
   await renderApp();
-  await selectLaw2021();
-  await fill('Gegenstandswert', '5.000 €');
-  await fill('Gebührensatz', '1,0');
-  expect(screen.getByTestId('result-headline')).toHaveTextContent('334,00 €');
+  await selectLawVersion('Ab 01/2021');
+  await fillField('Gegenstandswert', '5.000 €');
+  await fillField('Gebührensatz', '1,0');
+  expect(getHeadline()).toHaveTextContent('334,00 €');
 });
 
 test('acceptance check 2: the 1.3 fee on 5,000 € is 434.20 € under the 2021 law', async () => {
   await renderApp();
-  await selectLaw2021();
-  await fill('Gegenstandswert', '5.000 €');
-  await fill('Gebührensatz', '1,0');
-  await press('1,3', 'radio');
-  expect(screen.getByTestId('result-headline')).toHaveTextContent('434,20 €');
+  await selectLawVersion('Ab 01/2021');
+  await fillField('Gegenstandswert', '5.000 €');
+  await fillField('Gebührensatz', '1,0');
+  await pressControl('1,3', 'radio');
+  expect(getHeadline()).toHaveTextContent('434,20 €');
 });
 
 test('acceptance check 3: the value 0 gives an inline error and no result', async () => {
   await renderApp();
-  await fill('Gegenstandswert', '0');
+  await fillField('Gegenstandswert', '0');
   expect(screen.getByRole('alert')).toHaveTextContent('Der Wert muss über 0 € liegen.');
-  expect(screen.getByTestId('result-headline')).toHaveTextContent('–');
+  expect(getHeadline()).toHaveTextContent('–');
 });
 
 test('acceptance check 4: three clients raise the proceedings fee to 1.9', async () => {
   await renderApp();
   await enterCivilValue('10.000');
-  await fill('Auftraggeber', '3');
-  await press('Aufstellung');
+  await fillField('Auftraggeber', '3');
+  await pressControl('Aufstellung');
   expect(
     getInvoice('instance0', 'own').getByLabelText(
       /^VV 3100, Verfahrensgebühr, 1,9 aus 10\.000,00 €.*, 1\.238,80 €$/,
@@ -54,10 +51,10 @@ test('acceptance check 4: three clients raise the proceedings fee to 1.9', async
 test('acceptance check 5: a withdrawal costs one court fee of 161.00 €', async () => {
   await renderApp();
   await enterCivilValue('5.000');
-  await selectLaw2021();
-  await press('Instanzen', 'tab');
-  await press('Rücknahme', 'radio');
-  await press('Aufstellung');
+  await selectLawVersion('Ab 01/2021');
+  await pressControl('Instanzen', 'tab');
+  await pressControl('Rücknahme', 'radio');
+  await pressControl('Aufstellung');
   expect(
     getInvoice('instance0', 'court').getByLabelText(
       'KV 1211, Gerichtsgebühr, 1,0 aus 5.000,00 €, 161,00 €',
@@ -68,7 +65,7 @@ test('acceptance check 5: a withdrawal costs one court fee of 161.00 €', async
 test('acceptance check 6: the expense allowance is capped at 20.00 €', async () => {
   await renderApp();
   await enterCivilValue('10.000');
-  await press('Aufstellung');
+  await pressControl('Aufstellung');
   expect(
     getInvoice('instance0', 'own').getByLabelText(/^VV 7002, Auslagenpauschale, .*, 20,00 €$/),
   ).toBeOnTheScreen();
@@ -82,11 +79,11 @@ test.each([
   async (_target, buttonLabel, reference) => {
     await renderApp({ account: 'pro' });
     await enterCivilValue('10.000');
-    await press('Instanzen', 'tab');
-    await press('Berufung hinzufügen');
-    await press('Revision hinzufügen');
-    await press(buttonLabel);
-    await press('Aufstellung');
+    await pressControl('Instanzen', 'tab');
+    await pressControl('Berufung hinzufügen');
+    await pressControl('Revision hinzufügen');
+    await pressControl(buttonLabel);
+    await pressControl('Aufstellung');
     expect(
       getInvoice('instance3', 'court').getByLabelText(
         matchName(`${reference}, Gerichtsgebühr, Keine zweite Gebühr, § 37 GKG, 0,00 €`),

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { fill, openTab, press, renderApp, restartApp } from '../renderApp';
+import { renderApp, restartApp } from '../renderApp';
+import { getHeadline } from '../screenQueries';
+import { fillField, openTab, pressControl } from '../userActions';
 
 test('acceptance check 11: the Criminal calculator works offline with PRO unlocked earlier', async () => {
   const services = await renderApp({ account: 'pro' });
@@ -7,10 +9,10 @@ test('acceptance check 11: the Criminal calculator works offline with PRO unlock
   await restartApp(services);
 
   await openTab('Criminal');
-  await fill('Verhandlungstage', '2');
-  await press('Aufstellung');
+  await fillField('Verhandlungstage', '2');
+  await pressControl('Aufstellung');
 
   // VV 4100, 4104, 4106 and 2 × 4108 at their midpoints, 2 × VV 7002: 1,336.00 plus 19 % VAT.
-  expect(screen.getByTestId('result-headline')).toHaveTextContent('1.589,84 €');
+  expect(getHeadline()).toHaveTextContent('1.589,84 €');
   expect(screen.queryByRole('alert')).toBeNull();
 });

@@ -1,38 +1,24 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { renderApp, restartApp, type TestServices } from '../renderApp';
+import { getHeadline, matchName } from '../screenQueries';
 import {
-  fill,
-  matchName,
+  advanceTime,
+  fillField,
   openTab,
-  press,
-  renderApp,
-  restartApp,
-  type TestServices,
-} from '../renderApp';
+  pressControl,
+  resumeApp,
+  selectLawVersion,
+} from '../userActions';
 
-const getHeadline = () => screen.getByTestId('result-headline');
 const getCriminalTab = () => screen.getByTestId('tab-Criminal');
-
-async function selectLaw2013() {
-  await press('Gebührenrecht');
-  await press('Ab 08/2013', 'radio');
-}
 
 /** The 1.3 fee for 5,000 € is 393.90 € under the 2013 law and 460.85 € under the current one. */
 async function createTrialDraft() {
   const services = await renderApp({ account: 'trial' });
-  await fill('Gegenstandswert', '5000');
-  await selectLaw2013();
+  await fillField('Gegenstandswert', '5000');
+  await selectLawVersion('Ab 08/2013');
   return services;
-}
-
-async function resumeApp() {
-  await act(async () => {
-    jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.filter(([event]) => event === 'change')
-      .forEach(([, listener]) => listener('active'));
-  });
 }
 
 async function expireTrial({ clock }: TestServices) {
@@ -44,37 +30,37 @@ beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 test('acceptance check 7: tapping Criminal in the free state opens the Paywall', async () => {
   await renderApp({ languageTag: 'en-US' });
-  await press('Criminal', 'tab');
+  await pressControl('Criminal', 'tab');
   expect(screen.getByRole('button', { name: 'Start trial' })).toBeOnTheScreen();
 });
 
 describe('the 2013 law', () => {
   test('carries the badge in the free state', async () => {
     await renderApp();
-    await press('Gebührenrecht');
+    await pressControl('Gebührenrecht');
     expect(screen.getByRole('radio', { name: matchName('Ab 08/2013, PRO') })).toBeOnTheScreen();
   });
 
   test('is not selected if the Paywall is closed', async () => {
     await renderApp();
-    await fill('Gegenstandswert', '5000');
-    await selectLaw2013();
-    await press('Schließen');
+    await fillField('Gegenstandswert', '5000');
+    await selectLawVersion('Ab 08/2013');
+    await pressControl('Schließen');
     expect(getHeadline()).toHaveTextContent('460,85 €');
   });
 
   test('is selected after unlocking', async () => {
     await renderApp();
-    await fill('Gegenstandswert', '5000');
-    await selectLaw2013();
-    await press(/^Dauerhaft freischalten/);
+    await fillField('Gegenstandswert', '5000');
+    await selectLawVersion('Ab 08/2013');
+    await pressControl(/^Dauerhaft freischalten/);
     expect(getHeadline()).toHaveTextContent('393,90 €');
   });
 });
 
 describe('a draft with the 2013 law after the trial', () => {
   test.each([
-    ['while the app is open', () => act(() => jest.advanceTimersByTimeAsync(60_000))],
+    ['while the app is open', () => advanceTime(60_000)],
     ['on resume', resumeApp],
     ['after a restart', restartApp],
   ])('shows a notice and no other total %s', async (_title, continueUsingApp) => {
@@ -87,23 +73,23 @@ describe('a draft with the 2013 law after the trial', () => {
 
   test('has its total again after unlocking', async () => {
     await expireTrial(await createTrialDraft());
-    await press('PRO freischalten');
-    await press(/^Dauerhaft freischalten/);
+    await pressControl('PRO freischalten');
+    await pressControl(/^Dauerhaft freischalten/);
     expect(getHeadline()).toHaveTextContent('393,90 €');
   });
 
   test('uses the current law after removing the options', async () => {
     await expireTrial(await createTrialDraft());
-    await press('Optionen entfernen');
-    await press('Entfernen');
+    await pressControl('Optionen entfernen');
+    await pressControl('Entfernen');
     expect(getHeadline()).toHaveTextContent('460,85 €');
   });
 
   test('is locked as well if the law comes from Settings', async () => {
     const services = await renderApp({ account: 'trial' });
-    await fill('Gegenstandswert', '5000');
+    await fillField('Gegenstandswert', '5000');
     await openTab('Settings');
-    await selectLaw2013();
+    await selectLawVersion('Ab 08/2013');
     await openTab('Simple');
     await expireTrial(services);
     expect(getHeadline()).toHaveTextContent('–');
@@ -130,7 +116,7 @@ describe('cached PRO', () => {
       const services = await renderApp({ account: 'pro' });
       services.billing.setBehavior(behavior);
       await restartApp(services);
-      await act(() => jest.advanceTimersByTimeAsync(15_000));
+      await advanceTime(15_000);
       expect(getCriminalTab()).toHaveAccessibleName('Strafrecht');
     },
   );

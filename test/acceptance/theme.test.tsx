@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
-import { createTestServices, openTab, press, renderApp, restartApp, startApp } from '../renderApp';
+import { createTestServices, renderApp, restartApp, startApp } from '../renderApp';
+import { openTab, pressControl } from '../userActions';
 
 const LIGHT_TEXT_STYLE = { color: '#16202E' };
 const DARK_TEXT_STYLE = { color: '#ECEFF4' };
@@ -36,7 +37,7 @@ test.each([
     setDeviceScheme(scheme);
     const services = await renderApp();
     await openTab('Settings');
-    await press(label, 'radio');
+    await pressControl(label, 'radio');
     await restartApp(services);
     expect(getTitle()).toHaveStyle(style);
   },
@@ -46,7 +47,7 @@ test('nothing is drawn until the stored theme is read, so the first frame has it
   setDeviceScheme('light');
   const { storage } = await renderApp();
   await openTab('Settings');
-  await press('Dunkel', 'radio');
+  await pressControl('Dunkel', 'radio');
   screen.unmount();
 
   let finishRead = () => {};

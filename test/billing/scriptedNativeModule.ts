@@ -23,13 +23,13 @@ export function createScriptedStore(platform: 'android' | 'ios') {
   const listeners = new Set<() => void>();
   let behavior: Exclude<FakeBehavior, 'timeout'> = 'succeed';
 
-  function rejectIf(condition: boolean, code: NativeErrorCode) {
-    if (condition) {
+  function rejectIf(shouldReject: boolean, code: NativeErrorCode) {
+    if (shouldReject) {
       throw createNativeError(code);
     }
   }
 
-  async function connect() {
+  async function connectToStore() {
     rejectIf(!(await connectivity.checkIsConnected()), 'offline');
     rejectIf(behavior === 'fail', 'failed');
   }
@@ -48,7 +48,7 @@ export function createScriptedStore(platform: 'android' | 'ios') {
 
   const nativeModule = {
     loadProduct: jest.fn(async (productId: string) => {
-      await connect();
+      await connectToStore();
       rejectIf(isAndroid && productId !== PRO_PRODUCT_ID, 'failed');
       loadedProductIds.add(productId);
       return '29,99\u00a0€';
@@ -75,14 +75,14 @@ export function createScriptedStore(platform: 'android' | 'ios') {
     }),
     acknowledgePurchase: jest.fn(async (purchaseToken: string) => {
       rejectIf(!isAndroid, 'failed');
-      await connect();
+      await connectToStore();
       purchases.forEach(purchase => {
         purchase.isAcknowledged ||= purchase.purchaseToken === purchaseToken;
       });
     }),
     syncPurchases: jest.fn(async () => {
       rejectIf(isAndroid, 'failed');
-      await connect();
+      await connectToStore();
       rejectIf(behavior === 'cancel', 'cancelled');
     }),
     readBackupValue: jest.fn(async (key: string) => {

@@ -48,3 +48,10 @@ export const caseSchema = v.looseObject({
   evidence: v.optional(v.picklist(['published', 'derived', 'statute'])),
   expected: v.unknown(),
 });
+
+/** The fields of a case that describe its calculation. */
+export function getCalculationFields(parsedCase: v.InferOutput<typeof caseSchema>) {
+  return Object.fromEntries(
+    Object.entries(parsedCase).filter(([key]) => !(key in caseSchema.entries)),
+  );
+}

@@ -9,7 +9,12 @@ import type { CostReport } from '../../src/utils/fees/invoice/costReport';
 import { compareSettlement } from '../../src/utils/fees/settlementCheck/compareSettlement';
 import { calculateSimpleFee } from '../../src/utils/fees/simple/calculateSimpleFee';
 import { sumBy } from '../../src/utils/money/arithmetic';
-import { caseSchema, EXPECTED_SCHEMAS, type ExpectedInvoice } from './calculationCase';
+import {
+  caseSchema,
+  EXPECTED_SCHEMAS,
+  type ExpectedInvoice,
+  getCalculationFields,
+} from './calculationCase';
 
 type Outcome = { amounts: Record<string, unknown>; report?: CostReport };
 type Expected = { invoices?: ExpectedInvoice[]; [amountName: string]: unknown };
@@ -91,10 +96,8 @@ export function checkCase(rawCase: unknown): string[] {
   if (!parsedCase.success) {
     return describeIssues(parsedCase.issues, rawCase);
   }
-  const calculationFields = Object.entries(parsedCase.output).filter(
-    ([key]) => !(key in caseSchema.entries),
-  );
-  const calculation = v.safeParse(calculationSchema, Object.fromEntries(calculationFields));
+
+  const calculation = v.safeParse(calculationSchema, getCalculationFields(parsedCase.output));
   if (!calculation.success) {
     return describeIssues(calculation.issues, rawCase);
   }

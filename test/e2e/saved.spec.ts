@@ -4,7 +4,7 @@ import { type PreviewApp, test } from './previewApp';
 const TOUCH_STEP_COUNT = 12;
 
 /** Drags a row to the left with touch events. */
-async function swipeRow(app: PreviewApp, title: string, distance: number) {
+async function swipeRow(app: PreviewApp, title: string, distancePx: number) {
   const box = await app.find('button', title).boundingBox();
   if (!box) {
     throw new Error(`The row with title "${title}" is not visible`);
@@ -16,7 +16,7 @@ async function swipeRow(app: PreviewApp, title: string, distance: number) {
   for (let step = 1; step <= TOUCH_STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {
       type: 'touchMove',
-      touchPoints: [{ x: x - (distance * step) / TOUCH_STEP_COUNT, y }],
+      touchPoints: [{ x: x - (distancePx * step) / TOUCH_STEP_COUNT, y }],
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

@@ -3,7 +3,7 @@ import { measureHiddenHeight, waitForStableLayout } from './pageLayout';
 import { test } from './previewApp';
 
 /** A screenshot shows the whole scrolling content up to this height in dp. */
-const MAXIMUM_HEIGHT = 2200;
+const MAXIMUM_HEIGHT_DP = 2200;
 
 for (const scene of ALL_SCENES) {
   test(scene.name, async ({ app, page, locale, viewport }) => {
@@ -13,7 +13,7 @@ for (const scene of ALL_SCENES) {
     await waitForStableLayout(page);
     await page.setViewportSize({
       width,
-      height: Math.min(height + (await measureHiddenHeight(page)), MAXIMUM_HEIGHT),
+      height: Math.min(height + (await measureHiddenHeight(page)), MAXIMUM_HEIGHT_DP),
     });
     await page.mouse.move(0, 0);
     for (const colorScheme of ['light', 'dark'] as const) {

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import type { Settings } from '../../utils/storage/settings';
@@ -16,7 +16,7 @@ export function ThemeProvider({ preference, children }: Props): ReactElement {
     () => Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
     [preference],
   );
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const paperTheme = createPaperTheme(theme);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />

@@ -14,15 +14,27 @@ export const RADII = { result: 20, card: 16, field: 12, chip: 10, badge: 6, roun
 export const SIZES = {
   touchTarget: 48,
   control: 40,
+  compactControl: 36,
   row: 56,
+  tabBar: 64,
   icon: 24,
   smallIcon: 20,
+  tinyIcon: 16,
+  tabIcon: 22,
   largeIcon: 32,
   marker: 10,
   border: 1,
   focusBorder: 2,
   /** Screens are a centred column of at most this width on a tablet. */
   column: 640,
+};
+
+export const CHART_SIZES = {
+  plotHeight: 112,
+  lineWidth: 2.5,
+  markerRadius: 5.5,
+  /** Keeps labels and the chart's edge clear of the marker. */
+  markerClearance: 7,
 };
 
 /** Extends a control of height `SIZES.control` to the touch target. */

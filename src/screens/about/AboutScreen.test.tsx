@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../../package.json';
-import { openTab, press, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
+import { openTab, pressControl } from '../../../test/userActions';
 
 beforeEach(async () => {
   await renderApp();
   await openTab('Settings');
-  await press('Über Streitwerk');
+  await pressControl('Über Streitwerk');
 });
 
 test('shows the version of the package', () => {
@@ -25,12 +26,12 @@ test('says that the texts are model-written and not reviewed', () => {
 });
 
 test('the privacy statement says that saved calculations are not backed up', async () => {
-  await press('Datenschutz');
+  await pressControl('Datenschutz');
   expect(screen.getByText(/Berechnungen werden nicht gesichert/)).toBeOnTheScreen();
 });
 
 test('a component opens its licence text', async () => {
-  await press('Lizenzen');
-  await press('react-native');
+  await pressControl('Lizenzen');
+  await pressControl('react-native');
   expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
 });

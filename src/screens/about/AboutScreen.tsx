@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../context/theme/theme';
 import { SIZES, SPACING } from '../../context/theme/tokens';
-import { formatDate } from '../../utils/sharing/reportLabels';
+import { formatDate } from '../../utils/sharing/lawLabels';
 import type { ScreenProps } from '../navigation/routes';
 import { LegalLinks } from './LegalLinks';
 import { PUBLISHER } from './publisher';

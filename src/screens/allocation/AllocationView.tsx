@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { CivilCalculation } from '../../utils/fees/civil/civilInput';
@@ -16,7 +16,7 @@ type Props = { calculation: CivilCalculation; isDraft: boolean };
 /** Kostenverteilung: who pays what. */
 export function AllocationView({ calculation, isDraft }: Props): ReactElement {
   const { t } = useTranslation();
-  const allocation = useMemo(() => describeAllocation(calculation, t), [calculation, t]);
+  const allocation = describeAllocation(calculation, t);
   return (
     <>
       <AnswerCard allocation={allocation}>

@@ -1,15 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { createDraftItems } from '../../../test/draftItems';
 import { createQuotaRule } from '../../../test/fixtures/civilCalculations';
-import {
-  fill,
-  getField,
-  matchName,
-  openTab,
-  press,
-  renderApp,
-  restartApp,
-} from '../../../test/renderApp';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { getField, matchName, queryButton } from '../../../test/screenQueries';
+import { fillField, openTab, pressControl } from '../../../test/userActions';
 
 // On 10,000 € under the 2025 law a judgment costs 1,963.50 per lawyer and 849.00 for the court.
 
@@ -29,27 +23,27 @@ async function openBreakdown(input: object = {}, account?: 'pro') {
     }),
   });
   await openTab('Civil');
-  await press('Aufstellung');
+  await pressControl('Aufstellung');
   return services;
 }
 
 async function openAllocation(input?: object, account?: 'pro') {
   const services = await openBreakdown(input, account);
-  await press('Kostenverteilung', 'tab');
+  await pressControl('Kostenverteilung', 'tab');
   return services;
 }
 
 async function enterPercent(text: string) {
-  await press('Kostenregel');
-  await press('Prozent', 'radio');
-  await fill('Anteil in Prozent', text);
+  await pressControl('Kostenregel');
+  await pressControl('Prozent', 'radio');
+  await fillField('Anteil in Prozent', text);
 }
 
 async function enterFraction(numerator: string, denominator: string) {
-  await press('Kostenregel');
-  await press('Bruch', 'radio');
-  await fill('Zähler', numerator);
-  await fill('Nenner', denominator);
+  await pressControl('Kostenregel');
+  await pressControl('Bruch', 'radio');
+  await fillField('Zähler', numerator);
+  await fillField('Nenner', denominator);
 }
 
 test('opens on the invoices', async () => {
@@ -77,7 +71,7 @@ test.each([
 test('a case with three stages shows the steps on request', async () => {
   await openAllocation({ instances: [FIRST, APPEAL, { level: 'revision', ending: 'judgment' }] });
   expect(screen.queryByText('Gerichtskosten')).toBeNull();
-  await press('Rechenweg');
+  await pressControl('Rechenweg');
   expect(getStage('instance2').getByLabelText('Insgesamt, 1.415,00 €')).toBeOnTheScreen();
 });
 
@@ -85,59 +79,59 @@ describe('cost rule', () => {
   test('a percentage changes the burden', async () => {
     await openAllocation();
     await enterPercent('25');
-    await press('Fertig');
+    await pressControl('Fertig');
     expect(getBurden()).toHaveTextContent('1.194,00 €');
   });
 
   test('a fraction changes the burden', async () => {
     await openAllocation();
     await enterFraction('2', '3');
-    await press('Fertig');
+    await pressControl('Fertig');
     expect(getBurden()).toHaveTextContent('3.184,00 €');
   });
 
   test('"gegeneinander aufgehoben" leaves the own lawyer and half the court costs', async () => {
     await openAllocation();
-    await press('Kostenregel');
-    await press('Gegeneinander aufgehoben', 'radio');
-    await press('Fertig');
+    await pressControl('Kostenregel');
+    await pressControl('Gegeneinander aufgehoben', 'radio');
+    await pressControl('Fertig');
     expect(getBurden()).toHaveTextContent('2.388,00 €');
   });
 
   test('the default rule can be restored', async () => {
     await openAllocation({ instances: [{ ...FIRST, costRule: createQuotaRule(0) }] });
-    await press('Kostenregel');
-    await press('Regelfall', 'radio');
-    await press('Fertig');
+    await pressControl('Kostenregel');
+    await pressControl('Regelfall', 'radio');
+    await pressControl('Fertig');
     expect(getBurden()).toHaveTextContent('4.776,00 €');
   });
 
   test("a quick choice shows the other side's share", async () => {
     await openAllocation();
-    await press('Kostenregel');
-    await press('Bruch', 'radio');
-    await press('1/4', 'radio');
+    await pressControl('Kostenregel');
+    await pressControl('Bruch', 'radio');
+    await pressControl('1/4', 'radio');
     expect(screen.getByText('Kläger (Mandant) 1/4, Beklagter (Gegner) 3/4.')).toBeOnTheScreen();
   });
 
   test('the sheet opens with the rule of the draft', async () => {
     await openAllocation({ instances: [{ ...FIRST, costRule: createQuotaRule(2, 7) }] });
-    await press('Kostenregel');
+    await pressControl('Kostenregel');
     expect(getField('Nenner')).toHaveDisplayValue('7');
   });
 
   test('the close button keeps a valid rule', async () => {
     await openAllocation();
     await enterPercent('25');
-    await press('Schließen');
+    await pressControl('Schließen');
     expect(getBurden()).toHaveTextContent('1.194,00 €');
   });
 
   test('closing with an invalid share leaves the previous rule', async () => {
     await openAllocation();
     await enterPercent('15');
-    await fill('Anteil in Prozent', '150');
-    await press('Schließen');
+    await fillField('Anteil in Prozent', '150');
+    await pressControl('Schließen');
     expect(getBurden()).toHaveTextContent('4.776,00 €');
   });
 
@@ -157,7 +151,7 @@ describe('cost rule', () => {
       'pro',
     );
     await enterPercent('25');
-    await press('Fertig');
+    await pressControl('Fertig');
     expect(
       getStage('instance1').getByRole('button', { name: matchName('Kostenregel, Kläger 25 %') }),
     ).toBeOnTheScreen();
@@ -169,7 +163,7 @@ describe('cost rule', () => {
       'pro',
     );
     await enterPercent('100');
-    await press('Fertig');
+    await pressControl('Fertig');
     // VV 3305 with VV 7002 and VAT is 799.68; KV 1100 is 141.50.
     expect(getBurden()).toHaveTextContent('941,18 €');
   });
@@ -177,11 +171,11 @@ describe('cost rule', () => {
   test('a rule survives a restart', async () => {
     const services = await openAllocation();
     await enterPercent('25');
-    await press('Fertig');
+    await pressControl('Fertig');
     await restartApp(services);
     await openTab('Civil');
-    await press('Aufstellung');
-    await press('Kostenverteilung', 'tab');
+    await pressControl('Aufstellung');
+    await pressControl('Kostenverteilung', 'tab');
     expect(getBurden()).toHaveTextContent('1.194,00 €');
   });
 });
@@ -194,26 +188,26 @@ describe('settlement check', () => {
 
   test('offers to take over the case', async () => {
     await openAllocation({}, 'pro');
-    await press('Vergleich prüfen');
+    await pressControl('Vergleich prüfen');
     expect(screen.getByRole('heading', { name: 'Vergleichsrechner' })).toBeOnTheScreen();
   });
 
   test('is not offered without an instance', async () => {
     await openAllocation({ outOfCourt: {}, instances: [] });
-    expect(screen.queryByRole('button', { name: matchName('Vergleich prüfen') })).toBeNull();
+    expect(queryButton('Vergleich prüfen')).toBeNull();
   });
 });
 
 describe('saved calculation', () => {
   async function openSavedAllocation() {
     await openBreakdown({ instances: [{ ...FIRST, costRule: createQuotaRule(1, 3) }] });
-    await press('Speichern');
-    await fill('Titel oder Aktenzeichen', '12/27');
-    await press('Speichern');
-    await press('Zurück');
+    await pressControl('Speichern');
+    await fillField('Titel oder Aktenzeichen', '12/27');
+    await pressControl('Speichern');
+    await pressControl('Zurück');
     await openTab('Saved');
-    await press('12/27');
-    await press('Kostenverteilung', 'tab');
+    await pressControl('12/27');
+    await pressControl('Kostenverteilung', 'tab');
   }
 
   test('shows its cost rule', async () => {
@@ -223,6 +217,6 @@ describe('saved calculation', () => {
 
   test.each(['Kostenregel', 'Vergleich prüfen'])('has no button "%s"', async name => {
     await openSavedAllocation();
-    expect(screen.queryByRole('button', { name: matchName(name) })).toBeNull();
+    expect(queryButton(name)).toBeNull();
   });
 });

@@ -11,41 +11,41 @@ type Props<Kind extends CalculationKind> = {
   calculator: Calculator<Kind>;
   /** Listed before share, copy and start over. */
   actions?: SheetAction[];
-  onStartOver?: () => void;
+  onReset?: () => void;
 };
 
 export function CalculatorMenu<Kind extends CalculationKind>({
   calculator,
   actions = [],
-  onStartOver,
+  onReset,
 }: Props<Kind>): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const shareActions = useShareActions(calculator.calculation, calculator.savedTitle);
 
-  function startOver(): void {
-    calculator.startOver();
-    onStartOver?.();
+  function resetDraft(): void {
+    calculator.resetDraft();
+    onReset?.();
   }
 
-  const startOverAction: SheetAction = {
+  const resetAction: SheetAction = {
     icon: 'restart',
     label: t('common.startOver'),
-    onPress: calculator.draft.hasUnsavedChanges ? () => setIsConfirming(true) : startOver,
+    onPress: calculator.draft.hasUnsavedChanges ? () => setIsConfirming(true) : resetDraft,
   };
   return (
     <>
       <MenuButton
         icon="dots-vertical"
         label={t('common.moreActions')}
-        actions={[...actions, ...shareActions, startOverAction]}
+        actions={[...actions, ...shareActions, resetAction]}
       />
       {isConfirming && (
         <ConfirmSheet
           title={t('common.startOverTitle')}
           message={t('common.startOverMessage')}
           confirmLabel={t('common.discard')}
-          onConfirm={startOver}
+          onConfirm={resetDraft}
           onClose={() => setIsConfirming(false)}
         />
       )}

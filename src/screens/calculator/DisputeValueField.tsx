@@ -50,7 +50,7 @@ export function DisputeValueField({ label, calculator }: Props): ReactElement {
             onPress={() => navigation.navigate('ValueHelper', { kind })}
             style={styles.helperLink}
           >
-            <Icon name="auto-fix" color="primary" size={SPACING.large} />
+            <Icon name="auto-fix" color="primary" size={SIZES.tinyIcon} />
             <Text variant="captionMedium" color="primary">
               {t('common.findValue')}
             </Text>

@@ -6,10 +6,9 @@ import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../context/theme/theme';
 import { RADII, SIZES, SPACING } from '../../context/theme/tokens';
 import type { LawVersion } from '../../utils/law/lawVersions';
-import { getLawVersionLabel } from '../../utils/sharing/reportLabels';
+import { getLawVersionLabel } from '../../utils/sharing/lawLabels';
 import { LawVersionSheet } from './LawVersionSheet';
 
-const BUTTON_HEIGHT = 36;
 const MAXIMUM_LABEL_SCALE = 1.3;
 
 type Props = { lawVersion: LawVersion; onSelect: (lawVersion: LawVersion) => void };
@@ -24,14 +23,14 @@ export function LawVersionButton({ lawVersion, onSelect }: Props): ReactElement 
     <>
       <Touchable
         aria-label={`${t('law.title')}, ${label}`}
-        hitSlop={(SIZES.touchTarget - BUTTON_HEIGHT) / 2}
+        hitSlop={(SIZES.touchTarget - SIZES.compactControl) / 2}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
         <Text variant="captionMedium" maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}>
           {label}
         </Text>
-        <Icon name="chevron-down" size={SPACING.large} />
+        <Icon name="chevron-down" size={SIZES.tinyIcon} />
       </Touchable>
       {isOpen && (
         <LawVersionSheet
@@ -47,7 +46,7 @@ export function LawVersionButton({ lawVersion, onSelect }: Props): ReactElement 
 
 const useStyles = createThemedStyles(colors => ({
   button: {
-    minHeight: BUTTON_HEIGHT,
+    minHeight: SIZES.compactControl,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.hairline,

@@ -5,7 +5,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { RowMessage } from '../../components/RowMessage';
 import type { FieldError } from '../../utils/forms/formResult';
 import type { LawVersion } from '../../utils/law/lawVersions';
-import { getLawVersionLabel } from '../../utils/sharing/reportLabels';
+import { getLawVersionLabel } from '../../utils/sharing/lawLabels';
 import { LawVersionSheet } from './LawVersionSheet';
 
 type Props = {

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
 import { isProLawVersion } from '../../utils/billing/proFeatures';
 import { LAW_VERSIONS, type LawVersion } from '../../utils/law/lawVersions';
-import { describeLawPeriod, getLawVersionLabel } from '../../utils/sharing/reportLabels';
+import { describeLawPeriod, getLawVersionLabel } from '../../utils/sharing/lawLabels';
 import { useProGate } from '../paywall/useProGate';
 
 type Props = {

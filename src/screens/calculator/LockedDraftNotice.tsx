@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
-import { useDefaultLawVersion } from '../../context/useCalculator';
+import { useDefaultLawVersion } from '../../context/useDefaultLawVersion';
 import { isProLawVersion, type ProFeature } from '../../utils/billing/proFeatures';
+import { describeFeatures } from '../paywall/describeFeatures';
 import { useProGate } from '../paywall/useProGate';
 
 type Props = { lockedFeatures: ProFeature[]; onRemoveOptions: () => void };
@@ -14,7 +15,7 @@ export function LockedDraftNotice({ lockedFeatures, onRemoveOptions }: Props): R
   const { openPaywall } = useProGate();
   const hasProDefaultLaw = isProLawVersion(useDefaultLawVersion());
   const [isConfirming, setIsConfirming] = useState(false);
-  const features = lockedFeatures.map(feature => t(`pro.feature.${feature}`)).join(', ');
+  const features = describeFeatures(lockedFeatures, t);
   const removalMessage = t('pro.removeOptionsMessage', { features });
   return (
     <>

@@ -75,7 +75,7 @@ export function CivilScreen(): ReactElement {
           <LawVersionButton lawVersion={options.lawVersion} onSelect={calculator.setLawVersion} />
           <CalculatorMenu
             calculator={calculator}
-            onStartOver={() => setSelectedStep('parties')}
+            onReset={() => setSelectedStep('parties')}
             actions={[
               {
                 icon: 'chart-line',

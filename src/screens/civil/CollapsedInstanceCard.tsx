@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { SIZES, SPACING } from '../../context/theme/tokens';
 import type { InstanceForm } from '../../utils/forms/civil/civilForm';
 import { formatCents } from '../../utils/money/formatting';
-import { getStageName } from '../../utils/sharing/reportLabels';
+import { getInstanceName } from '../../utils/sharing/reportLabels';
 
 type Props = {
   instance: InstanceForm;
@@ -24,7 +24,7 @@ export function CollapsedInstanceCard({
   onExpand,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const name = getStageName({ type: instance.level, isRemitted: instance.isRemitted }, t);
+  const name = getInstanceName(instance, t);
   const status = hasError ? t('civil.needsCheck') : t(`report.ending.${instance.ending}`);
   const totalText = formatCents(totalCents);
   return (

@@ -4,17 +4,12 @@ import { View } from 'react-native';
 import { LinkRow } from '../../components/LinkRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { RowMessage } from '../../components/RowMessage';
+import { PRO_FEATURE_BY_BRANCH } from '../../utils/billing/proFeatures';
 import type { CourtBranch } from '../../utils/fees/civil/civilInput';
 import type { FieldError } from '../../utils/forms/formResult';
 import { useProGate } from '../paywall/useProGate';
 
 const BRANCHES: CourtBranch[] = ['civil', 'labour', 'online'];
-/** Each is both a PRO feature and a help article. */
-const FEATURE_BY_BRANCH = {
-  civil: undefined,
-  labour: 'labourCourt',
-  online: 'onlineProcedure',
-} as const;
 
 type Props = { branch: CourtBranch; error?: FieldError; onSelect: (branch: CourtBranch) => void };
 
@@ -27,7 +22,7 @@ export function CourtBranchRow({ branch, error, onSelect }: Props): ReactElement
       <LinkRow
         label={t('civil.branch.label')}
         value={t(`civil.branch.${branch}`)}
-        helpId={FEATURE_BY_BRANCH[branch] ?? 'courtFee'}
+        helpId={PRO_FEATURE_BY_BRANCH[branch] ?? 'courtFee'}
         onPress={() => setIsOpen(true)}
       />
       <RowMessage error={error} />
@@ -38,10 +33,10 @@ export function CourtBranchRow({ branch, error, onSelect }: Props): ReactElement
             value,
             label: t(`civil.branch.${value}`),
             description: t(`civil.branchDescription.${value}`),
-            isLocked: gate.isLocked && FEATURE_BY_BRANCH[value] !== undefined,
+            isLocked: gate.isLocked && PRO_FEATURE_BY_BRANCH[value] !== undefined,
           }))}
           selectedValue={branch}
-          onSelect={value => gate.requirePro(FEATURE_BY_BRANCH[value], () => onSelect(value))}
+          onSelect={value => gate.requirePro(PRO_FEATURE_BY_BRANCH[value], () => onSelect(value))}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -7,17 +7,16 @@ import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { SPACING } from '../../context/theme/tokens';
 import { getEndingOptions, isOpponentDefaulting } from '../../utils/forms/civil/applicability';
+import { SIDES } from '../../utils/forms/civil/civilForm';
 import { DEFAULT_COST_RULE_FORM } from '../../utils/forms/civil/costRuleForm';
 import type { InstanceProps } from './instanceProps';
 import { OpponentLawyerRow } from './OpponentLawyerRow';
-
-const SIDES = ['own', 'opponent'] as const;
 
 /** How an instance ends, and the questions that this ending raises. */
 export function EndingRows({
   calculator,
   instance,
-  applies,
+  questions,
   onChange,
 }: InstanceProps): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +45,7 @@ export function EndingRows({
           />
         </View>
       )}
-      {applies.appellant && (
+      {questions.appellant && (
         <ChoiceField
           label={t('civil.instance.appellant')}
           helpId="appeal"
@@ -58,7 +57,7 @@ export function EndingRows({
           onSelect={appellant => onChange({ appellant })}
         />
       )}
-      {applies.defaultingParty && (
+      {questions.defaultingParty && (
         <ChoiceField
           label={t('civil.instance.defaultingParty')}
           helpId="defaultJudgment"
@@ -68,7 +67,7 @@ export function EndingRows({
         />
       )}
       {isOpponentDefaulting(calculator.form) && <OpponentLawyerRow calculator={calculator} />}
-      {applies.terminationBeforeGrounds && (
+      {questions.terminationBeforeGrounds && (
         <SwitchRow
           label={t('civil.instance.beforeGrounds')}
           helpId="earlyTermination"

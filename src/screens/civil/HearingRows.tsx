@@ -16,7 +16,7 @@ import { ProSwitchRow } from './ProSwitchRow';
 export function HearingRows({
   calculator,
   instance,
-  applies,
+  questions,
   errors,
   onChange,
 }: InstanceProps): ReactElement {
@@ -26,15 +26,15 @@ export function HearingRows({
 
   function changeHearingCount(text: string): void {
     const nextCount = findFieldValue('count', text) ?? 0;
-    const needsPro = nextCount > Math.max(hearingCount, MAXIMUM_FREE_HEARING_COUNT);
-    gate.requirePro(needsPro ? 'extensiveEvidence' : undefined, () =>
+    const isProRequired = nextCount > Math.max(hearingCount, MAXIMUM_FREE_HEARING_COUNT);
+    gate.requirePro(isProRequired ? 'extensiveEvidence' : undefined, () =>
       onChange({ hearingCount: text }),
     );
   }
 
   return (
     <RowGroup>
-      {applies.hearingCount && (
+      {questions.hearingCount && (
         <StepperRow
           kind="count"
           minimum={0}
@@ -51,7 +51,7 @@ export function HearingRows({
           }
         />
       )}
-      {applies.contestedHearing && (
+      {questions.contestedHearing && (
         <SwitchRow
           label={t('civil.instance.contestedHearing')}
           description={t('civil.instance.contestedHearingDescription')}
@@ -60,7 +60,7 @@ export function HearingRows({
           onChange={isHearingContested => onChange({ isHearingContested })}
         />
       )}
-      {applies.settlementConference && (
+      {questions.settlementConference && (
         <SwitchRow
           label={t('civil.instance.conference')}
           description={t('civil.instance.conferenceDescription')}
@@ -69,7 +69,7 @@ export function HearingRows({
           onChange={hasSettlementConference => onChange({ hasSettlementConference })}
         />
       )}
-      {applies.extensiveEvidence && (
+      {questions.extensiveEvidence && (
         <ProSwitchRow
           feature="extensiveEvidence"
           label={t('civil.instance.extensiveEvidence')}
@@ -79,7 +79,7 @@ export function HearingRows({
           onChange={isOn => onChange({ hasExtensiveEvidence: isOn })}
         />
       )}
-      {applies.substitute && (
+      {questions.substitute && (
         <ProSwitchRow
           feature="substitute"
           label={t('pro.feature.substitute')}
@@ -88,7 +88,7 @@ export function HearingRows({
           onChange={hasSubstitute => onChange({ hasSubstitute })}
         />
       )}
-      {applies.travel && (
+      {questions.travel && (
         <TravelRow
           travel={instance.travel}
           lawVersion={instance.lawVersions.own ?? calculator.options.lawVersion}

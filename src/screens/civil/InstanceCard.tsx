@@ -12,7 +12,7 @@ import {
   type InstanceForm,
 } from '../../utils/forms/civil/civilForm';
 import { selectErrors } from '../../utils/forms/formResult';
-import { getStageName } from '../../utils/sharing/reportLabels';
+import { getInstanceName } from '../../utils/sharing/reportLabels';
 import { EndingRows } from './EndingRows';
 import { HearingRows } from './HearingRows';
 import { InstanceOptions } from './InstanceOptions';
@@ -44,11 +44,11 @@ export function InstanceCard({
   const { t } = useTranslation();
   const { form, updateForm } = calculator;
   const [isConfirming, setIsConfirming] = useState(false);
-  const applies = getApplicableQuestions(form, instance);
+  const questions = getApplicableQuestions(form, instance);
   const props: InstanceProps = {
     calculator,
     instance,
-    applies,
+    questions,
     errors: selectErrors(calculator.errors, `instances.${index}`),
     onChange: changes => updateForm({ instances: changeInstance(form, index, changes) }),
   };
@@ -56,10 +56,7 @@ export function InstanceCard({
   return (
     <>
       <Card>
-        <CardHeader
-          title={getStageName({ type: instance.level, isRemitted: instance.isRemitted }, t)}
-          amountCents={totalCents}
-        />
+        <CardHeader title={getInstanceName(instance, t)} amountCents={totalCents} />
         <EndingRows {...props} />
         <HearingRows {...props} />
         <InstanceOptions {...props} />

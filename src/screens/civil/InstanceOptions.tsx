@@ -8,7 +8,7 @@ import type { InstanceProps } from './instanceProps';
 
 export function InstanceOptions({
   instance,
-  applies,
+  questions,
   errors,
   onChange,
 }: InstanceProps): ReactElement {
@@ -21,8 +21,8 @@ export function InstanceOptions({
       onChange={onChange}
       childAnswers={[
         instance.courtOutlays,
-        applies.contestedCostDecision && instance.hasContestedCostDecision,
-        applies.creditExpiry && instance.isCreditExpired,
+        questions.contestedCostDecision && instance.hasContestedCostDecision,
+        questions.creditExpiry && instance.isCreditExpired,
       ]}
     >
       <RowGroup>
@@ -33,7 +33,7 @@ export function InstanceOptions({
           onChangeText={courtOutlays => onChange({ courtOutlays })}
           error={errors.courtOutlaysCents}
         />
-        {applies.contestedCostDecision && (
+        {questions.contestedCostDecision && (
           <SwitchRow
             label={t('civil.instance.contestedCosts')}
             helpId="contestedCostDecision"
@@ -41,7 +41,7 @@ export function InstanceOptions({
             onChange={hasContestedCostDecision => onChange({ hasContestedCostDecision })}
           />
         )}
-        {applies.creditExpiry && (
+        {questions.creditExpiry && (
           <SwitchRow
             label={t('civil.instance.creditExpired')}
             description={t('civil.instance.creditExpiredDescription')}

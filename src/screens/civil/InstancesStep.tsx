@@ -8,10 +8,11 @@ import type { InstanceOption } from '../../utils/fees/civil/instanceSequence';
 import { getActiveInstances, getFollowingOptions } from '../../utils/forms/civil/applicability';
 import { findInstanceIndex } from '../../utils/forms/civil/civilSteps';
 import { createFollowingInstance } from '../../utils/forms/civil/followingInstance';
+import { findStageTotalCents } from '../calculator/findStageTotalCents';
 import { useProGate } from '../paywall/useProGate';
 import { CollapsedInstanceCard } from './CollapsedInstanceCard';
 import { InstanceCard } from './InstanceCard';
-import { findStageTotalCents, type StepProps } from './stepProps';
+import { type StepProps } from './stepProps';
 
 type Props = StepProps & {
   /** One instance is open at a time; an index past the end opens the last. */
@@ -43,8 +44,8 @@ export function InstancesStep({
     if (isRemitted) {
       return t(`civil.remit.${level}`);
     }
-    const skipsAppeal = level === 'revision' && instances[lastIndex]?.level === 'first';
-    return t(`civil.add.${skipsAppeal ? 'directRevision' : level}`);
+    const isAppealSkipped = level === 'revision' && instances[lastIndex]?.level === 'first';
+    return t(`civil.add.${isAppealSkipped ? 'directRevision' : level}`);
   }
 
   if (instances.length === 0) {

@@ -9,7 +9,7 @@ import { StepperRow } from '../../components/StepperRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { Calculator } from '../../context/useCalculator';
 import { getScheduleAmount } from '../../utils/law/schedules';
-import { canAwardBusinessFee, hasCourtStage } from '../../utils/forms/civil/applicability';
+import { isBusinessFeeAwardable, hasCourtStage } from '../../utils/forms/civil/applicability';
 import type { OutOfCourtForm } from '../../utils/forms/civil/civilForm';
 import { findFieldValue } from '../../utils/forms/fieldText';
 import { countSetAnswers, selectErrors } from '../../utils/forms/formResult';
@@ -33,7 +33,7 @@ export function OutOfCourtCard({ calculator, totalCents }: Props): ReactElement 
     findFieldValue('rate', outOfCourt.businessFeeRate) ?? 0,
   );
   const isAboveThreshold = rateThousandths > (range.thresholdRateThousandths ?? Infinity);
-  const update = (changes: Partial<OutOfCourtForm>): void =>
+  const updateOutOfCourt = (changes: Partial<OutOfCourtForm>): void =>
     updateForm({ outOfCourt: { ...outOfCourt, ...changes } });
   return (
     <Card>
@@ -42,7 +42,7 @@ export function OutOfCourtCard({ calculator, totalCents }: Props): ReactElement 
         description={t('civil.outOfCourt.description')}
         helpId="businessFee"
         isOn={outOfCourt.isActive}
-        onChange={isActive => update({ isActive })}
+        onChange={isActive => updateOutOfCourt({ isActive })}
       />
       {outOfCourt.isActive && (
         <RowGroup>
@@ -53,7 +53,7 @@ export function OutOfCourtCard({ calculator, totalCents }: Props): ReactElement 
             label={t('civil.outOfCourt.rate')}
             helpId="businessFee"
             text={outOfCourt.businessFeeRate}
-            onChangeText={businessFeeRate => update({ businessFeeRate })}
+            onChangeText={businessFeeRate => updateOutOfCourt({ businessFeeRate })}
             error={errors.businessFeeRate}
             hint={isAboveThreshold ? t('report.note.businessFeeAboveThreshold') : undefined}
           />
@@ -63,7 +63,7 @@ export function OutOfCourtCard({ calculator, totalCents }: Props): ReactElement 
               description={t('civil.outOfCourt.creditedDescription')}
               helpId="businessFeeCredit"
               isOn={outOfCourt.isCredited}
-              onChange={isCredited => update({ isCredited })}
+              onChange={isCredited => updateOutOfCourt({ isCredited })}
             />
           )}
           <SwitchRow
@@ -71,13 +71,13 @@ export function OutOfCourtCard({ calculator, totalCents }: Props): ReactElement 
             description={t('civil.outOfCourt.settledDescription')}
             helpId="settlementFee"
             isOn={outOfCourt.isSettled}
-            onChange={isSettled => update({ isSettled })}
+            onChange={isSettled => updateOutOfCourt({ isSettled })}
           />
           <Disclosure
             setCount={countSetAnswers([
               outOfCourt.disputeValue,
               outOfCourt.lawVersion,
-              canAwardBusinessFee(form) && outOfCourt.awardedValue,
+              isBusinessFeeAwardable(form) && outOfCourt.awardedValue,
             ])}
             hasError={Boolean(errors.disputeValueCents ?? errors.awardedValueCents)}
           >
@@ -86,15 +86,15 @@ export function OutOfCourtCard({ calculator, totalCents }: Props): ReactElement 
               helpId="disputeValue"
               placeholder={t('civil.sameAsCaseValue')}
               text={outOfCourt.disputeValue}
-              onChangeText={disputeValue => update({ disputeValue })}
+              onChangeText={disputeValue => updateOutOfCourt({ disputeValue })}
               error={errors.disputeValueCents}
             />
-            {canAwardBusinessFee(form) && (
+            {isBusinessFeeAwardable(form) && (
               <NumberField
                 label={t('civil.outOfCourt.awardedValue')}
                 helpId="awardedValue"
                 text={outOfCourt.awardedValue}
-                onChangeText={awardedValue => update({ awardedValue })}
+                onChangeText={awardedValue => updateOutOfCourt({ awardedValue })}
                 error={errors.awardedValueCents}
                 hint={t('civil.outOfCourt.awardedValueHint')}
               />
@@ -102,7 +102,7 @@ export function OutOfCourtCard({ calculator, totalCents }: Props): ReactElement 
             <LawVersionRow
               label={t('law.title')}
               lawVersion={outOfCourt.lawVersion}
-              onSelect={lawVersion => update({ lawVersion })}
+              onSelect={lawVersion => updateOutOfCourt({ lawVersion })}
             />
           </Disclosure>
           <AmountRow isTotal label={t('report.subtotal')} amountCents={totalCents} />

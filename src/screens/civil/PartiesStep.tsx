@@ -7,13 +7,12 @@ import { Disclosure } from '../../components/Disclosure';
 import type { Calculator } from '../../context/useCalculator';
 import type { Side } from '../../utils/fees/invoice/invoice';
 import { hasLawyer } from '../../utils/forms/civil/applicability';
+import { CLIENT_ROLES } from '../../utils/forms/civil/civilForm';
 import { countSetAnswers } from '../../utils/forms/formResult';
 import { DisputeValueField } from '../calculator/DisputeValueField';
 import { CourtBranchRow } from './CourtBranchRow';
 import { OpponentLawyerRow } from './OpponentLawyerRow';
 import { PartyRows } from './PartyRows';
-
-const ROLES = ['plaintiff', 'defendant'] as const;
 
 export function PartiesStep({ calculator }: { calculator: Calculator<'civil'> }): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +39,7 @@ export function PartiesStep({ calculator }: { calculator: Calculator<'civil'> })
         <ChoiceField
           label={t('civil.role.label')}
           helpId="clientRole"
-          options={ROLES.map(role => ({ value: role, label: t(`civil.role.${role}`) }))}
+          options={CLIENT_ROLES.map(role => ({ value: role, label: t(`civil.role.${role}`) }))}
           selectedValue={form.clientRole}
           onSelect={clientRole => updateForm({ clientRole })}
         />

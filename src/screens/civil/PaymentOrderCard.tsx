@@ -15,7 +15,7 @@ type Props = { calculator: Calculator<'civil'>; totalCents: number | null };
 export function PaymentOrderCard({ calculator, totalCents }: Props): ReactElement {
   const { t } = useTranslation();
   const { paymentOrder } = calculator.form;
-  const update = (changes: Partial<PaymentOrderForm>): void =>
+  const updatePaymentOrder = (changes: Partial<PaymentOrderForm>): void =>
     calculator.updateForm({ paymentOrder: { ...paymentOrder, ...changes } });
   return (
     <Card>
@@ -25,7 +25,7 @@ export function PaymentOrderCard({ calculator, totalCents }: Props): ReactElemen
         description={t('civil.paymentOrder.description')}
         helpId="paymentOrder"
         isOn={paymentOrder.isActive}
-        onChange={isActive => update({ isActive })}
+        onChange={isActive => updatePaymentOrder({ isActive })}
       />
       {paymentOrder.isActive && (
         <RowGroup>
@@ -33,13 +33,13 @@ export function PaymentOrderCard({ calculator, totalCents }: Props): ReactElemen
             label={t('civil.paymentOrder.enforcementOrder')}
             helpId="paymentOrder"
             isOn={paymentOrder.hasEnforcementOrder}
-            onChange={hasEnforcementOrder => update({ hasEnforcementOrder })}
+            onChange={hasEnforcementOrder => updatePaymentOrder({ hasEnforcementOrder })}
           />
           <CourtStageOptions
             stage={paymentOrder}
             valueLabel={t('civil.paymentOrder.value')}
             errors={selectErrors(calculator.errors, 'paymentOrder')}
-            onChange={update}
+            onChange={updatePaymentOrder}
           />
           <AmountRow isTotal label={t('report.subtotal')} amountCents={totalCents} />
         </RowGroup>

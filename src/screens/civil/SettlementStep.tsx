@@ -6,9 +6,10 @@ import { LinkRow } from '../../components/LinkRow';
 import { NumberField } from '../../components/NumberField';
 import { getActiveInstances } from '../../utils/forms/civil/applicability';
 import { changeInstance, type InstanceForm } from '../../utils/forms/civil/civilForm';
-import { getStageName } from '../../utils/sharing/reportLabels';
+import { getInstanceName } from '../../utils/sharing/reportLabels';
+import { findStageTotalCents } from '../calculator/findStageTotalCents';
 import { useProGate } from '../paywall/useProGate';
-import { findStageTotalCents, type StepProps } from './stepProps';
+import { type StepProps } from './stepProps';
 
 export function SettlementStep({ calculator, report }: StepProps): ReactElement {
   const { t } = useTranslation();
@@ -16,12 +17,12 @@ export function SettlementStep({ calculator, report }: StepProps): ReactElement 
   const { form, errors, updateForm } = calculator;
 
   function renderSettlement(instance: InstanceForm, index: number): ReactElement {
-    const update = (changes: Partial<InstanceForm>): void =>
+    const updateInstance = (changes: Partial<InstanceForm>): void =>
       updateForm({ instances: changeInstance(form, index, changes) });
     return (
       <Card key={index}>
         <CardHeader
-          title={getStageName({ type: instance.level, isRemitted: instance.isRemitted }, t)}
+          title={getInstanceName(instance, t)}
           amountCents={findStageTotalCents(report, `instance${index}`)}
         />
         <NumberField
@@ -29,7 +30,7 @@ export function SettlementStep({ calculator, report }: StepProps): ReactElement 
           helpId="settledValue"
           placeholder={t('civil.settlement.settledValuePlaceholder')}
           text={instance.settledValue}
-          onChangeText={settledValue => update({ settledValue })}
+          onChangeText={settledValue => updateInstance({ settledValue })}
           error={errors[`instances.${index}.settledValueCents`]}
           hint={t('civil.settlement.settledValueHint')}
         />
@@ -46,7 +47,7 @@ export function SettlementStep({ calculator, report }: StepProps): ReactElement 
             label={t('civil.settlement.extraValue')}
             helpId="extraSettlementValue"
             text={instance.extraSettlementValue}
-            onChangeText={extraSettlementValue => update({ extraSettlementValue })}
+            onChangeText={extraSettlementValue => updateInstance({ extraSettlementValue })}
             error={errors[`instances.${index}.extraSettlementValueCents`]}
             hint={t('civil.settlement.extraValueHint')}
           />

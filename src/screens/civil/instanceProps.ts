@@ -7,7 +7,7 @@ import type { FieldErrors } from '../../utils/forms/formResult';
 export type InstanceProps = {
   calculator: Calculator<'civil'>;
   instance: InstanceForm;
-  applies: Record<InstanceQuestion, boolean>;
+  questions: Record<InstanceQuestion, boolean>;
   /** Relative to the instance. */
   errors: FieldErrors;
   onChange: (changes: Partial<InstanceForm>) => void;

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/ChoiceField';
 import {
@@ -17,8 +17,7 @@ type Props = {
   updateForm: (changes: Partial<CriminalForm>) => void;
 };
 
-/** Memoized, so that typing elsewhere does not render its chips. */
-export const CaseChoices = memo(function CaseChoicesContent({
+export function CaseChoices({
   procedureType,
   isAppointed,
   court,
@@ -60,4 +59,4 @@ export const CaseChoices = memo(function CaseChoicesContent({
       )}
     </>
   );
-});
+}

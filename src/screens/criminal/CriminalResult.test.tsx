@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, press, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
+import { openTab, pressControl } from '../../../test/userActions';
 
 // The initial form: VV 4100, 4104, 4106 and 4108 as of 2025-06-01, 2 × VV 7002 and 19 % VAT.
 
 async function openBreakdown() {
   const services = await renderApp({ account: 'pro' });
   await openTab('Criminal');
-  await press('Aufstellung');
+  await pressControl('Aufstellung');
   return services;
 }
 
@@ -31,7 +32,7 @@ test.each([
   'Minimum: 317,97 €\nMittelgebühr: 1.197,14 €\nMaximum: 2.075,36 €\nAls Pflichtverteidiger: 966,28 €',
 ])('the shared text contains %j', async expectedText => {
   const { share } = await openBreakdown();
-  await press('Teilen');
-  await press('Als Text teilen');
+  await pressControl('Teilen');
+  await pressControl('Als Text teilen');
   expect(share.shareText.mock.calls[0]?.[0].text.replace(/\u00A0/g, ' ')).toContain(expectedText);
 });

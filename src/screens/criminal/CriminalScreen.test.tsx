@@ -1,11 +1,17 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { fill, getField, openTab, press, renderApp, restartApp } from '../../../test/renderApp';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { getField, getTotal } from '../../../test/screenQueries';
+import {
+  fillField,
+  openTab,
+  pressControl,
+  resumeApp,
+  selectLawVersion,
+} from '../../../test/userActions';
 
 // Expected totals follow VV Teil 4 and 5 as of 2025-06-01, with 19 % VAT. The initial form bills
 // 240 + 198 + 20 for the investigation and 198 + 330 + 20 for the first instance: 1,006.00 net.
 
-const getTotal = () => screen.getByTestId('total-amount');
 const getSlider = (label: string) => screen.getByLabelText(`Schieberegler für ${label}`);
 
 async function openCriminalTab() {
@@ -15,28 +21,21 @@ async function openCriminalTab() {
 }
 
 async function typeHearingFee(text: string) {
-  await press('Gebühren anpassen');
-  await fill('Terminsgebühr', text);
+  await pressControl('Gebühren anpassen');
+  await fillField('Terminsgebühr', text);
 }
 
 async function openDayEditor(hearingDayCount: string) {
-  await fill('Verhandlungstage', hearingDayCount);
-  await press('Gebühren anpassen');
-  await press('Einzelne Tage');
-}
-
-async function selectLawVersion2021() {
-  await press('Gebührenrecht');
-  await press('Ab 01/2021', 'radio');
+  await fillField('Verhandlungstage', hearingDayCount);
+  await pressControl('Gebühren anpassen');
+  await pressControl('Einzelne Tage');
 }
 
 test('is locked when the app resumes after the trial has ended', async () => {
   const { clock } = await renderApp({ account: 'trial' });
   await openTab('Criminal');
   clock.advanceDays(8);
-  await act(async () => {
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
-  });
+  await resumeApp();
   expect(screen.getByRole('button', { name: 'PRO freischalten' })).toBeOnTheScreen();
 });
 
@@ -53,70 +52,70 @@ describe('case and stages', () => {
 
   test('a removed stage returns with its answers', async () => {
     await openCriminalTab();
-    await fill('Verhandlungstage', '4');
-    await press('1. Instanz entfernen');
+    await fillField('Verhandlungstage', '4');
+    await pressControl('1. Instanz entfernen');
     expect(getTotal()).toHaveTextContent('545,02 €');
-    await press('1. Instanz hinzufügen');
+    await pressControl('1. Instanz hinzufügen');
     expect(getField('Verhandlungstage')).toHaveDisplayValue('4');
   });
 
   test('asks for a stage when all are removed', async () => {
     await openCriminalTab();
-    await press('1. Instanz entfernen');
-    await press('Ermittlungsverfahren entfernen');
+    await pressControl('1. Instanz entfernen');
+    await pressControl('Ermittlungsverfahren entfernen');
     expect(screen.getByRole('alert')).toHaveTextContent(/mindestens einen Verfahrensabschnitt/);
   });
 
   test('shows the band of the fine', async () => {
     await openCriminalTab();
-    await press('Bußgeldsache', 'radio');
-    await fill('Geldbuße', '80');
+    await pressControl('Bußgeldsache', 'radio');
+    await fillField('Geldbuße', '80');
     expect(screen.getByText('Mittlere Stufe: 80,00 € bis 5.000,00 €')).toBeOnTheScreen();
   });
 
   test('shows a band per stage if their law versions differ', async () => {
     await openCriminalTab();
-    await press('Bußgeldsache', 'radio');
-    await fill('Geldbuße', '70');
+    await pressControl('Bußgeldsache', 'radio');
+    await fillField('Geldbuße', '70');
     fireEvent.press(within(screen.getByTestId('stage-preliminary')).getByText('Weitere Angaben'));
-    await selectLawVersion2021();
+    await selectLawVersion('Ab 01/2021');
     expect(screen.getByText(/Mittlere Stufe.*Verwaltungsbehörde.*Untere Stufe/)).toBeOnTheScreen();
   });
 
   test('a regulatory matter has no appeal and no detention', async () => {
     await openCriminalTab();
-    await press('Bußgeldsache', 'radio');
+    await pressControl('Bußgeldsache', 'radio');
     expect(screen.queryByText(/Berufung|Mandant in Haft/)).toBeNull();
   });
 
   test('appointed counsel bills a long day: 192 + 158 + 20 + 158 + 264 + 132 + 20', async () => {
     await openCriminalTab();
-    await press('Pflichtverteidiger', 'radio');
-    await press('Weitere Angaben');
-    await fill('Tage über 5 Std.', '1');
+    await pressControl('Pflichtverteidiger', 'radio');
+    await pressControl('Weitere Angaben');
+    await fillField('Tage über 5 Std.', '1');
     expect(getTotal()).toHaveTextContent('1.123,36 €');
   });
 
   test('says why a confiscation below 30 € earns no fee', async () => {
     await openCriminalTab();
-    await press('Weitere Angaben');
-    await press('Einziehung', 'switch');
-    await fill('Wert der Einziehung', '29,99');
+    await pressControl('Weitere Angaben');
+    await pressControl('Einziehung', 'switch');
+    await fillField('Wert der Einziehung', '29,99');
     expect(screen.getByText(/^Unter 30 € Gegenstandswert entsteht keine Gebühr/)).toBeOnTheScreen();
   });
 
   test('bills the file inspection: 25.00 + 1.50 for pages, 2.00 in colour, 12.00', async () => {
     await openCriminalTab();
-    await press('Akteneinsicht', 'switch');
-    await fill('Seiten schwarz-weiß', '60');
-    await fill('Seiten in Farbe', '2');
+    await pressControl('Akteneinsicht', 'switch');
+    await fillField('Seiten schwarz-weiß', '60');
+    await fillField('Seiten in Farbe', '2');
     expect(getTotal()).toHaveTextContent('1.245,34 €');
   });
 
   test('the button of the total bar names the section with an error', async () => {
     await openCriminalTab();
-    await fill('Verhandlungstage', '1000');
-    await press('Aufstellung');
+    await fillField('Verhandlungstage', '1000');
+    await pressControl('Aufstellung');
     expect(screen.getByText('Bitte prüfen Sie: 1. Instanz')).toBeOnTheScreen();
   });
 });
@@ -124,7 +123,7 @@ describe('case and stages', () => {
 describe('amounts of private counsel', () => {
   test('a slider sets a fee', async () => {
     await openCriminalTab();
-    await press('Gebühren anpassen');
+    await pressControl('Gebühren anpassen');
     fireEvent(getSlider('Terminsgebühr'), 'valueChange', 430);
     expect(getTotal()).toHaveTextContent('1.316,14 €');
   });
@@ -136,9 +135,9 @@ describe('amounts of private counsel', () => {
   });
 
   test.each([
-    ['court', () => press('Landgericht', 'radio')],
-    ['detention', () => press('Mandant in Haft', 'switch')],
-    ['law version', selectLawVersion2021],
+    ['court', () => pressControl('Landgericht', 'radio')],
+    ['detention', () => pressControl('Mandant in Haft', 'switch')],
+    ['law version', () => selectLawVersion('Ab 01/2021')],
   ])('a typed amount survives a change of %s', async (_name, changeAnswer) => {
     await openCriminalTab();
     await typeHearingFee('400');
@@ -156,26 +155,26 @@ describe('amounts of private counsel', () => {
 
   test('a collapsed section opens when its amount leaves the range', async () => {
     await openCriminalTab();
-    await press('Landgericht', 'radio');
+    await pressControl('Landgericht', 'radio');
     await typeHearingFee('600');
-    await press('Gebühren anpassen');
-    await press('Amtsgericht', 'radio');
+    await pressControl('Gebühren anpassen');
+    await pressControl('Amtsgericht', 'radio');
     expect(screen.getByRole('alert')).toHaveTextContent(/84,00 € – 576,00 €/);
   });
 
-  test('the percentage leaves a typed amount alone: 1.5 × 636 + 400 + 40', async () => {
+  test('the percentage does not change a typed amount: 1.5 × 636 + 400 + 40', async () => {
     await openCriminalTab();
     await typeHearingFee('400');
-    await fill('Alle Gebühren', '150');
+    await fillField('Alle Gebühren', '150');
     expect(getTotal()).toHaveTextContent('1.658,86 €');
   });
 
   test('the percentage replaces typed amounts after a confirmation: 1.5 × 966 + 40', async () => {
     await openCriminalTab();
     await typeHearingFee('400');
-    await fill('Alle Gebühren', '150');
-    await press('Auf alle anwenden');
-    await press('Beträge ersetzen');
+    await fillField('Alle Gebühren', '150');
+    await pressControl('Auf alle anwenden');
+    await pressControl('Beträge ersetzen');
     expect(getTotal()).toHaveTextContent('1.771,91 €');
   });
 });
@@ -190,27 +189,27 @@ describe('single hearing days', () => {
   test('reaches the last of 999 days directly: 676 + 998 × 330 + 500', async () => {
     await openCriminalTab();
     await openDayEditor('999');
-    await fill('Ab Tag', '999');
-    await fill('Tag 999', '500');
-    await press('Fertig');
+    await fillField('Ab Tag', '999');
+    await fillField('Tag 999', '500');
+    await pressControl('Fertig');
     expect(getTotal()).toHaveTextContent('393.314,04 €');
   });
 
   test('names the day with an error on another page', async () => {
     await openCriminalTab();
     await openDayEditor('200');
-    await fill('Tag 2', '10');
-    await press('Spätere Tage');
+    await fillField('Tag 2', '10');
+    await pressControl('Spätere Tage');
     expect(screen.getByRole('alert')).toHaveTextContent(/Tag 2.*84,00 € – 576,00 €/);
   });
 
   test('leads from the closed editor to the day with an error', async () => {
     await openCriminalTab();
     await openDayEditor('200');
-    await fill('Ab Tag', '120');
-    await fill('Tag 121', '10');
-    await press('Fertig');
-    await press('Zu Tag 121');
+    await fillField('Ab Tag', '120');
+    await fillField('Tag 121', '10');
+    await pressControl('Fertig');
+    await pressControl('Zu Tag 121');
     expect(getField('Tag 121')).toHaveDisplayValue('10');
   });
 });

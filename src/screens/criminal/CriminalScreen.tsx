@@ -11,7 +11,7 @@ import {
   listAdjustableFees,
   listFineLevels,
   listPossibleLevels,
-  needsCourt,
+  shouldAskForCourt,
 } from '../../utils/forms/criminal/applicability';
 import { listInvalidLevels } from '../../utils/forms/criminal/stageErrors';
 import { selectErrors } from '../../utils/forms/formResult';
@@ -19,6 +19,7 @@ import { getDefenceStageName } from '../../utils/sharing/criminalText';
 import { CalculatorMenu } from '../calculator/CalculatorMenu';
 import { CalculatorTotalBar } from '../calculator/CalculatorTotalBar';
 import { DraftNotices } from '../calculator/DraftNotices';
+import { findStageTotalCents } from '../calculator/findStageTotalCents';
 import { LawVersionButton } from '../calculator/LawVersionButton';
 import { LockedScreen } from '../paywall/LockedScreen';
 import { CaseChoices } from './CaseChoices';
@@ -80,7 +81,7 @@ export function CriminalScreen(): ReactElement {
           <CaseChoices
             procedureType={form.procedureType}
             isAppointed={form.isAppointed}
-            court={needsCourt(form) ? form.court : null}
+            court={shouldAskForCourt(form) ? form.court : null}
             updateForm={updateForm}
           />
           {listFineLevels(form).length > 0 && <FineField calculator={calculator} />}
@@ -93,7 +94,7 @@ export function CriminalScreen(): ReactElement {
           calculator={calculator}
           level={level}
           fees={fees.filter(fee => fee.stage === level)}
-          totalCents={report?.stages.find(stage => stage.id === level)?.totalCents ?? null}
+          totalCents={findStageTotalCents(report, level)}
         />
       ))}
       {!form.isAppointed && <FeeLevelCard calculator={calculator} fees={fees} />}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { SPACING } from '../../context/theme/tokens';
 import type { DayError } from '../../utils/forms/criminal/typedAmounts';
+import { describeError } from '../../utils/forms/errorText';
 
 type Props = { dayError: DayError; onShowDay: (dayNumber: number) => void };
 
@@ -16,7 +17,7 @@ export function DayErrorNotice({ dayError, onShowDay }: Props): ReactElement {
       <Notice
         tone="error"
         title={t('criminal.days.day', { dayNumber })}
-        message={t(`errors.${error.code}`, { replace: error.params })}
+        message={describeError(error, t)}
         actions={[
           { label: t('criminal.days.showDay', { dayNumber }), onPress: () => onShowDay(dayNumber) },
         ]}

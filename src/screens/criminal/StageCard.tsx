@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -11,7 +11,7 @@ import type { StageLevel } from '../../utils/fees/criminal/feeCodes';
 import type { RangeFee } from '../../utils/fees/criminal/rangeFees';
 import { getStageQuestions } from '../../utils/forms/criminal/applicability';
 import type { StageForm } from '../../utils/forms/criminal/criminalForm';
-import { selectStageErrors } from '../../utils/forms/criminal/stageErrors';
+import { selectStageErrors, splitStageErrors } from '../../utils/forms/criminal/stageErrors';
 import { getDefenceStageName } from '../../utils/sharing/criminalText';
 import { StageFees } from './StageFees';
 import { StageOptions } from './StageOptions';
@@ -31,10 +31,8 @@ export function StageCard({ calculator, level, fees, totalCents }: Props): React
   const { form, errors, updateForm } = calculator;
   const stage = form[level];
   const name = getDefenceStageName(form.procedureType, level, t);
-  const updateStage = useCallback(
-    (changes: Partial<StageForm>) => updateForm({ [level]: { ...stage, ...changes } }),
-    [updateForm, level, stage],
-  );
+  const updateStage = (changes: Partial<StageForm>): void =>
+    updateForm({ [level]: { ...stage, ...changes } });
 
   if (!stage.isActive) {
     return (
@@ -48,8 +46,10 @@ export function StageCard({ calculator, level, fees, totalCents }: Props): React
   }
 
   const questions = getStageQuestions(form, level, stage);
-  const countField = questions.trialDays ? 'hearingDayCount' : 'nonTrialHearingCount';
-  const { [countField]: countError, ...optionErrors } = selectStageErrors(form, errors, level);
+  const { countError, optionErrors } = splitStageErrors(
+    selectStageErrors(form, errors, level),
+    questions.trialDays,
+  );
   return (
     <Card testID={`stage-${level}`}>
       <CardHeader
@@ -69,7 +69,7 @@ export function StageCard({ calculator, level, fees, totalCents }: Props): React
       <StageRows
         stage={stage}
         hasTrial={questions.trialDays}
-        canBeDetained={questions.detention}
+        isDetentionPossible={questions.detention}
         countError={countError}
         updateStage={updateStage}
       />

@@ -6,21 +6,21 @@ import type { Calculator } from '../../context/useCalculator';
 import type { StageLevel } from '../../utils/fees/criminal/feeCodes';
 import { getHearingCount, type StageQuestions } from '../../utils/forms/criminal/applicability';
 import type { StageForm } from '../../utils/forms/criminal/criminalForm';
-import type { FieldErrors } from '../../utils/forms/formResult';
+import { countSetAnswers, type FieldErrors } from '../../utils/forms/formResult';
 import { LawVersionRow } from '../calculator/LawVersionRow';
 import { TravelRow } from '../calculator/TravelRow';
 import { ConfiscationValueField } from './ConfiscationValueField';
 import { HearingCountRow } from './HearingCountRow';
 
 function countSetOptions(stage: StageForm, questions: StageQuestions): number {
-  return [
+  return countSetAnswers([
     questions.trialDays && getHearingCount(stage.nonTrialHearingCount) > 0,
     questions.longDays && getHearingCount(stage.over5HoursDayCount) > 0,
     questions.longDays && getHearingCount(stage.over8HoursDayCount) > 0,
     stage.hasConfiscationFee,
     stage.travel !== null,
     stage.lawVersion !== null,
-  ].filter(Boolean).length;
+  ]);
 }
 
 type Props = {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -9,16 +9,16 @@ import { HearingCountRow } from './HearingCountRow';
 type Props = {
   stage: StageForm;
   hasTrial: boolean;
-  canBeDetained: boolean;
+  isDetentionPossible: boolean;
   countError?: FieldError;
   updateStage: (changes: Partial<StageForm>) => void;
 };
 
-/** The common inputs of a stage. Memoized, so that typing elsewhere does not render them. */
-export const StageRows = memo(function StageRowsContent({
+/** The common inputs of a stage. */
+export function StageRows({
   stage,
   hasTrial,
-  canBeDetained,
+  isDetentionPossible,
   countError,
   updateStage,
 }: Props): ReactElement {
@@ -43,7 +43,7 @@ export const StageRows = memo(function StageRowsContent({
           error={countError}
         />
       )}
-      {canBeDetained && (
+      {isDetentionPossible && (
         <SwitchRow
           label={t('criminal.detention')}
           helpId="detention"
@@ -60,4 +60,4 @@ export const StageRows = memo(function StageRowsContent({
       />
     </RowGroup>
   );
-});
+}

@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../components/NumberField';
 import { TextField } from '../../components/TextField';
 import type { AdvanceForm } from '../../utils/forms/customInvoice/customInvoiceForm';
-import {
-  isBlankEntry,
-  removeEntry,
-  replaceEntry,
-} from '../../utils/forms/customInvoice/invoiceEdits';
+import { isBlankEntry } from '../../utils/forms/customInvoice/invoiceEdits';
 import { selectErrors } from '../../utils/forms/formResult';
+import { removeEntry, replaceEntry } from '../../utils/forms/listEdits';
 import type { EntrySheetProps } from './editorProps';
 import { EntrySheet } from './EntrySheet';
 

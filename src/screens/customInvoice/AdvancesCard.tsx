@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { HelpButton } from '../../components/HelpButton';
+import { describeFirstError } from '../../utils/forms/errorText';
 import { findFieldValue } from '../../utils/forms/fieldText';
 import { selectErrors } from '../../utils/forms/formResult';
 import { AddEntryRow } from './AddEntryRow';
 import type { EntryCardProps } from './editorProps';
 import { EntryRow } from './EntryRow';
-import { describeFirstError } from './errorText';
 
 export const AdvancesCard = memo(function AdvancesCardContent({
   calculator,

@@ -6,11 +6,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../context/theme/tokens';
-import {
-  listUncappedItems,
-  removeEntry,
-  replaceEntry,
-} from '../../utils/forms/customInvoice/invoiceEdits';
+import { listUncappedItems } from '../../utils/forms/customInvoice/invoiceEdits';
+import { removeEntry, replaceEntry } from '../../utils/forms/listEdits';
 import type { EntrySheetProps } from './editorProps';
 import { EntrySheet } from './EntrySheet';
 import { listItemChoices } from './itemChoices';

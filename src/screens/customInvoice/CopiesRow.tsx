@@ -5,10 +5,7 @@ import { FieldPair } from '../../components/FieldPair';
 import { LinkRow } from '../../components/LinkRow';
 import { NumberField } from '../../components/NumberField';
 import { SwitchRow } from '../../components/SwitchRow';
-import {
-  type CopiesForm,
-  INITIAL_COPIES_FORM,
-} from '../../utils/forms/customInvoice/customInvoiceForm';
+import { type CopiesForm, INITIAL_COPIES_FORM } from '../../utils/forms/copiesForm';
 import { previewCopies } from '../../utils/forms/customInvoice/entryPreviews';
 import type { LawVersion } from '../../utils/law/lawVersions';
 import { formatCents } from '../../utils/money/formatting';

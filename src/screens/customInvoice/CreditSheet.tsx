@@ -7,13 +7,10 @@ import { NumberField } from '../../components/NumberField';
 import { OptionSheet } from '../../components/OptionSheet';
 import { TextField } from '../../components/TextField';
 import type { CreditForm } from '../../utils/forms/customInvoice/customInvoiceForm';
-import {
-  listCreditTargets,
-  removeEntry,
-  replaceEntry,
-} from '../../utils/forms/customInvoice/invoiceEdits';
+import { listCreditTargets } from '../../utils/forms/customInvoice/invoiceEdits';
 import { selectErrors } from '../../utils/forms/formResult';
-import { getLawVersionLabel } from '../../utils/sharing/reportLabels';
+import { removeEntry, replaceEntry } from '../../utils/forms/listEdits';
+import { getLawVersionLabel } from '../../utils/sharing/lawLabels';
 import { LawVersionSheet } from '../calculator/LawVersionSheet';
 import type { EntrySheetProps } from './editorProps';
 import { EntrySheet } from './EntrySheet';

@@ -13,8 +13,8 @@ import { itemizeCustomInvoice } from '../../utils/fees/customInvoice/calculateCu
 import { calculateInvoiceBalance } from '../../utils/fees/customInvoice/invoiceBalance';
 import type { CostLine } from '../../utils/fees/invoice/costLine';
 import { formatCents } from '../../utils/money/formatting';
+import { describeAppliedLaws } from '../../utils/sharing/lawLabels';
 import { describeLine } from '../../utils/sharing/lineDescription';
-import { describeAppliedLaws } from '../../utils/sharing/reportLabels';
 
 /** The invoice as a fee note: net total, VAT, invoice total, advances and balance. */
 export function CustomInvoiceResult({

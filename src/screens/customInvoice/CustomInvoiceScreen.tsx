@@ -50,7 +50,8 @@ export function CustomInvoiceScreen({ navigation }: ScreenProps<'CustomInvoice'>
   const invalidEntry = findInvalidEntry(errors);
   const isStarted = hasEntries(form);
   const cardProps = { calculator, itemized, onOpen: setOpenEntry, onPickFee: pickFee };
-  // Cards without a text field follow a keystroke after its editor and the total.
+  // Cards without a text field follow a keystroke after its editor and the total. Deferring needs
+  // their `memo`, because React Compiler does not cache their elements here.
   const deferredCardProps = useDeferredValue(cardProps);
   const OpenSheet = openEntry && SHEET_BY_LIST[openEntry.list];
 

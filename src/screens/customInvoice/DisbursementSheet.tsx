@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../components/NumberField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
-import {
-  isBlankEntry,
-  removeEntry,
-  replaceEntry,
-} from '../../utils/forms/customInvoice/invoiceEdits';
+import { isBlankEntry } from '../../utils/forms/customInvoice/invoiceEdits';
 import { selectErrors } from '../../utils/forms/formResult';
+import { removeEntry, replaceEntry } from '../../utils/forms/listEdits';
 import type { EntrySheetProps } from './editorProps';
 import { EntrySheet } from './EntrySheet';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as v from 'valibot';
-import { fill, openTab, press, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
+import { fillField, openTab, pressControl } from '../../../test/userActions';
 import { criminalCalculationSchema } from '../../utils/fees/criminal/criminalInput';
 import { criminalFormDefinition } from '../../utils/forms/criminal/criminalFormDefinition';
 import { createInitialDraft } from '../../utils/storage/drafts';
@@ -8,9 +9,9 @@ import { encodeRecord } from '../../utils/storage/recordCodec';
 
 async function pressEditInCivilBreakdown() {
   await openTab('Civil');
-  await fill('Streitwert', '10000');
-  await press('Aufstellung');
-  await press('Als freie Rechnung bearbeiten');
+  await fillField('Streitwert', '10000');
+  await pressControl('Aufstellung');
+  await pressControl('Als freie Rechnung bearbeiten');
 }
 
 test("opens a copy with the total of the own lawyer's invoice", async () => {
@@ -22,9 +23,9 @@ test("opens a copy with the total of the own lawyer's invoice", async () => {
 
 test('asks before it replaces an unsaved invoice', async () => {
   await renderApp({ account: 'pro' });
-  await press('Freie Rechnung');
-  await press('Beratungshilfe');
-  await press('Zurück');
+  await pressControl('Freie Rechnung');
+  await pressControl('Beratungshilfe');
+  await pressControl('Zurück');
   await pressEditInCivilBreakdown();
   expect(screen.getByText('Eingaben ersetzen?')).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ test('names the cause if the copy would have too many items', async () => {
   const drafts = encodeRecord({ criminal: { ...createInitialDraft('criminal'), form } });
   await renderApp({ account: 'pro', storedItems: { drafts } });
   await openTab('Criminal');
-  await press('Aufstellung');
-  await press('Als freie Rechnung bearbeiten');
+  await pressControl('Aufstellung');
+  await pressControl('Als freie Rechnung bearbeiten');
   expect(screen.getByText(/nicht als freie Rechnung.*höchstens 100 Gebühren/)).toBeOnTheScreen();
 });

@@ -7,10 +7,10 @@ import { SIZES } from '../../context/theme/tokens';
 import { convertToCustomInvoice } from '../../utils/fees/customInvoice/convertToCustomInvoice';
 import { customInvoiceCalculationSchema } from '../../utils/fees/customInvoice/customInvoiceInput';
 import type { Invoice } from '../../utils/fees/invoice/invoice';
+import { describeFirstError } from '../../utils/forms/errorText';
 import { validateForm } from '../../utils/forms/formResult';
 import { useOpenCalculation } from '../calculator/useOpenCalculation';
 import { useProGate } from '../paywall/useProGate';
-import { describeFirstError } from './errorText';
 
 type Props = { invoice: Invoice; vatRate: number };
 

@@ -5,6 +5,7 @@ import { AmountRow } from '../../components/AmountRow';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { HelpButton } from '../../components/HelpButton';
+import { describeFirstError } from '../../utils/forms/errorText';
 import { findFieldValue } from '../../utils/forms/fieldText';
 import { selectErrors } from '../../utils/forms/formResult';
 import { formatVatRate } from '../../utils/money/formatting';
@@ -13,7 +14,6 @@ import { AddEntryRow } from './AddEntryRow';
 import { CopiesRow } from './CopiesRow';
 import type { EntryCardProps } from './editorProps';
 import { EntryRow } from './EntryRow';
-import { describeFirstError } from './errorText';
 
 /** The expenses that follow automatically, then those that are entered. */
 export function ExpensesCard({ calculator, itemized, onOpen }: EntryCardProps): ReactElement {

@@ -9,12 +9,12 @@ import {
   listCreditTargets,
   listUncappedItems,
 } from '../../utils/forms/customInvoice/invoiceEdits';
+import { describeFirstError } from '../../utils/forms/errorText';
 import { selectErrors } from '../../utils/forms/formResult';
 import { describeLine, joinParts } from '../../utils/sharing/lineDescription';
 import { AddEntryRow } from './AddEntryRow';
 import type { EntryCardProps } from './editorProps';
 import { EntryRow } from './EntryRow';
-import { describeFirstError } from './errorText';
 import { getItemReference, listItemReferences } from './itemLabels';
 import { ItemRow } from './ItemRow';
 

@@ -8,9 +8,9 @@ import type {
 } from '../../utils/forms/customInvoice/customInvoiceForm';
 import { previewItem } from '../../utils/forms/customInvoice/entryPreviews';
 import type { EntryLocation } from '../../utils/forms/customInvoice/invoiceEdits';
+import { describeFirstError } from '../../utils/forms/errorText';
 import { describeLine, joinParts } from '../../utils/sharing/lineDescription';
 import { EntryRow } from './EntryRow';
-import { describeFirstError } from './errorText';
 import { getItemReference, getItemTitle } from './itemLabels';
 
 type Props = Pick<CustomInvoiceForm, 'payer' | 'clientCount'> & {

@@ -19,31 +19,37 @@ type QuickStart = {
   codes: string[];
   payer: CustomInvoiceForm['payer'];
   /** The first item has no amount until the user enters a value or an amount. */
-  needsInput: boolean;
+  isInputRequired: boolean;
 };
 
 const QUICK_STARTS: QuickStart[] = [
-  { name: 'enforcement', icon: 'cash-lock', codes: ['3309'], payer: 'client', needsInput: true },
+  {
+    name: 'enforcement',
+    icon: 'cash-lock',
+    codes: ['3309'],
+    payer: 'client',
+    isInputRequired: true,
+  },
   {
     name: 'consultation',
     icon: 'forum-outline',
     codes: [NO_CODE],
     payer: 'client',
-    needsInput: true,
+    isInputRequired: true,
   },
   {
     name: 'socialLaw',
     icon: 'account-heart-outline',
     codes: ['3102', '3106'],
     payer: 'client',
-    needsInput: false,
+    isInputRequired: false,
   },
   {
     name: 'adviceAid',
     icon: 'hand-coin-outline',
     codes: ['2503'],
     payer: 'treasury',
-    needsInput: false,
+    isInputRequired: false,
   },
 ];
 
@@ -51,14 +57,14 @@ const QUICK_STARTS: QuickStart[] = [
 export function QuickStarts({ calculator, onOpen, onPickFee }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
 
-  function startInvoice({ name, codes, payer, needsInput }: QuickStart): void {
+  function startInvoice({ name, codes, payer, isInputRequired }: QuickStart): void {
     const description = name === 'consultation' ? t('customInvoice.item.consultation') : '';
     const items = codes.reduce<ItemForm[]>(
       (previousItems, code) => appendItem(previousItems, code, description),
       [],
     );
     calculator.updateForm({ items, payer });
-    onOpen(needsInput ? { list: 'items', index: 0 } : null);
+    onOpen(isInputRequired ? { list: 'items', index: 0 } : null);
   }
 
   return (

@@ -1,15 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates, openTab, press, renderApp } from '../../../test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { openTab, pressControl, typeQuery } from '../../../test/userActions';
 
 async function openLibrary(account?: 'pro') {
   await renderApp({ account });
   await openTab('Settings');
-  await press('Hilfe und Erläuterungen');
-}
-
-async function search(query: string) {
-  fireEvent.changeText(screen.getByLabelText('Begriff oder Vorschrift suchen'), query);
-  await flushUpdates();
+  await pressControl('Hilfe und Erläuterungen');
 }
 
 test('lists the topics', async () => {
@@ -39,20 +35,20 @@ test('no article carries the badge with PRO', async () => {
 
 test('a search result opens its article', async () => {
   await openLibrary();
-  await search('gebuehrensprung');
-  await press('Wertstufen und Gebührentabelle');
+  await typeQuery('gebuehrensprung');
+  await pressControl('Wertstufen und Gebührentabelle');
   expect(screen.getByRole('heading', { name: 'Wertstufen und Gebührentabelle' })).toBeOnTheScreen();
 });
 
 test('a search result names the keyword that matches', async () => {
   await openLibrary();
-  await search('gebuehrensprung');
+  await typeQuery('gebuehrensprung');
   expect(screen.getByText('Grundlagen · Gebührensprung')).toBeOnTheScreen();
 });
 
 test('a search without a result leads back to the topics', async () => {
   await openLibrary();
-  await search('Notarvertrag');
-  await press('Alle Themen zeigen');
+  await typeQuery('Notarvertrag');
+  await pressControl('Alle Themen zeigen');
   expect(screen.getByRole('heading', { name: 'Grundlagen' })).toBeOnTheScreen();
 });

@@ -1,13 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
-import { fill, getField, openTab, press, renderApp } from '../../../test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { getField } from '../../../test/screenQueries';
+import { advanceTime, fillField, openTab, pressControl } from '../../../test/userActions';
 
 const queryHeading = (name: string | RegExp) => screen.queryByRole('heading', { name });
 
 describe('the article of a field', () => {
   beforeEach(async () => {
     await renderApp();
-    await fill('Gegenstandswert', '5000');
-    await press('Hilfe zu Gegenstandswert');
+    await fillField('Gegenstandswert', '5000');
+    await pressControl('Hilfe zu Gegenstandswert');
   });
 
   test('has a summary', () => {
@@ -23,33 +25,33 @@ describe('the article of a field', () => {
   });
 
   test('opens a related article', async () => {
-    await press('Gebührensatz');
+    await pressControl('Gebührensatz');
     expect(queryHeading('Gebührensatz')).toBeOnTheScreen();
   });
 
   test('is shown again after going back from a related article', async () => {
-    await press('Gebührensatz');
-    await press('Zurück');
+    await pressControl('Gebührensatz');
+    await pressControl('Zurück');
     expect(queryHeading('Streitwert')).toBeOnTheScreen();
   });
 
   test('leaves the input as it was', async () => {
-    await press('Zurück');
+    await pressControl('Zurück');
     expect(getField('Gegenstandswert')).toHaveDisplayValue('5.000');
   });
 });
 
 test('the article is in the interface language', async () => {
   await renderApp({ languageTag: 'en-US' });
-  await press('Help on Value in dispute');
+  await pressControl('Help on Value in dispute');
   expect(queryHeading('Value in dispute')).toBeOnTheScreen();
 });
 
 describe('a cost line', () => {
   async function openAllowanceLine(account?: 'pro') {
     await renderApp({ account });
-    await fill('Gegenstandswert', '5000');
-    await press('Auslagenpauschale');
+    await fillField('Gegenstandswert', '5000');
+    await pressControl('Auslagenpauschale');
   }
 
   test('shows its own steps and ends in its amount', async () => {
@@ -65,13 +67,13 @@ describe('a cost line', () => {
 
   test('links to its schedule entry with PRO', async () => {
     await openAllowanceLine('pro');
-    await press('VV 7002 nachschlagen');
+    await pressControl('VV 7002 nachschlagen');
     expect(queryHeading(/7002/)).toBeOnTheScreen();
   });
 
   test('links to the Paywall without PRO', async () => {
     await openAllowanceLine();
-    await press('VV 7002 nachschlagen, PRO');
+    await pressControl('VV 7002 nachschlagen, PRO');
     expect(screen.getByRole('button', { name: /wiederherstellen/ })).toBeOnTheScreen();
   });
 });
@@ -79,9 +81,9 @@ describe('a cost line', () => {
 describe('an article on a PRO function', () => {
   async function openLabourCourtArticle(account?: 'pro') {
     await renderApp({ account });
-    await press('Hilfe zu Gegenstandswert');
-    await press('Streitwert ermitteln');
-    await press('Arbeitsgericht');
+    await pressControl('Hilfe zu Gegenstandswert');
+    await pressControl('Streitwert ermitteln');
+    await pressControl('Arbeitsgericht');
   }
 
   test('shows only its title and the offer without PRO', async () => {
@@ -95,7 +97,7 @@ describe('an article on a PRO function', () => {
 
   test('leads to the Paywall without PRO', async () => {
     await openLabourCourtArticle();
-    await press('PRO freischalten');
+    await pressControl('PRO freischalten');
     expect(screen.getByRole('button', { name: /wiederherstellen/ })).toBeOnTheScreen();
   });
 
@@ -108,11 +110,11 @@ describe('an article on a PRO function', () => {
 test('a line keeps its computation above the offer after the trial ends', async () => {
   const { clock } = await renderApp({ account: 'trial' });
   await openTab('Criminal');
-  await press('Aufstellung');
-  await press('VV 4100');
+  await pressControl('Aufstellung');
+  await pressControl('VV 4100');
   clock.advanceDays(8);
   // The trial is checked once a minute.
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTime(60_000);
   expect(screen.getAllByRole('heading').map(heading => heading.props.children)).toEqual([
     'Hilfe',
     'So entsteht der Betrag',

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { ResultCard } from '../../components/ResultCard';
 import { Text } from '../../components/Text';
-import { useDefaultLawVersion } from '../../context/useCalculator';
+import { useDefaultLawVersion } from '../../context/useDefaultLawVersion';
 import type { CostLine } from '../../utils/fees/invoice/costLine';
 import { findLineEntry } from '../../utils/help/lineEntry';
 import { formatCents } from '../../utils/money/formatting';

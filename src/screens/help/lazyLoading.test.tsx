@@ -1,4 +1,5 @@
-import { fill, press, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
+import { fillField, pressControl } from '../../../test/userActions';
 
 function isEvaluated(assetPath: string) {
   return Object.keys(require.cache).some(modulePath =>
@@ -12,9 +13,9 @@ test('texts are evaluated only when help opens, and only in the interface langua
 
   await renderApp();
   const atStart = listEvaluatedAssets();
-  await fill('Gegenstandswert', '12.500');
+  await fillField('Gegenstandswert', '12.500');
   const afterCalculation = listEvaluatedAssets();
-  await press('Hilfe zu Gegenstandswert');
+  await pressControl('Hilfe zu Gegenstandswert');
 
   expect({ atStart, afterCalculation, afterHelp: listEvaluatedAssets() }).toEqual({
     atStart: [],

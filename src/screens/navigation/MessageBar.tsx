@@ -9,8 +9,6 @@ import { useAppStores } from '../../context/storeHooks';
 import { RADII, SIZES, SPACING } from '../../context/theme/tokens';
 
 const MESSAGE_DURATION_MS = 3000;
-/** Clears the tab bar. */
-const BOTTOM_OFFSET = 64;
 
 export function MessageBar(): ReactElement | null {
   const { message, isTotalBarVisible, dismissMessage } = useStore(useAppStores().messages);
@@ -35,7 +33,7 @@ export function MessageBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: SIZES.column, alignSelf: 'center' },
-  raised: { bottom: BOTTOM_OFFSET + TOTAL_BAR_HEIGHT },
+  wrapper: { bottom: SIZES.tabBar, maxWidth: SIZES.column, alignSelf: 'center' },
+  raised: { bottom: SIZES.tabBar + TOTAL_BAR_HEIGHT },
   bar: { marginHorizontal: SPACING.large, borderRadius: RADII.field },
 });

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createNavigationTheme } from '../../context/theme/libraryThemes';
 import { useTheme } from '../../context/theme/theme';
@@ -27,7 +27,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 /** `getComponent` defers each screen's module until the screen is opened. */
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationTheme = createNavigationTheme(theme);
   const shouldReduceMotion = useReducedMotion();
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>

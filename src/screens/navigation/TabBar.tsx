@@ -23,7 +23,6 @@ const TABS: { name: keyof TabParams; icon: IconName; proFeature?: ProFeature }[]
 
 /** Six labels share the width of a phone, so they cannot follow the font scale any further. */
 const MAXIMUM_LABEL_SCALE = 1.1;
-const ICON_SIZE = 22;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               style={styles.tab}
             >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon name={icon} color={color} size={ICON_SIZE} />
+                <Icon name={icon} color={color} size={SIZES.tabIcon} />
               </View>
               <Text variant="tab" color={color} maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}>
                 {label}

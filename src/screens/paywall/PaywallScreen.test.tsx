@@ -1,14 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import type { FakeBehavior } from '../../../dev/billing.fake';
-import {
-  createTestServices,
-  matchName,
-  openTab,
-  press,
-  renderApp,
-  startApp,
-} from '../../../test/renderApp';
+import { createTestServices, renderApp, startApp } from '../../../test/renderApp';
+import { getButton, queryButton } from '../../../test/screenQueries';
+import { advanceTime, openTab, pressControl } from '../../../test/userActions';
 import { PRO_FEATURES } from '../../utils/billing/proFeatures';
 import { pro } from '../../utils/i18n/de/pro';
 
@@ -18,11 +13,9 @@ const RESTORE = 'Kauf wiederherstellen';
 const RETRY = 'Erneut versuchen';
 const INITIAL_WINDOW = Dimensions.get('window');
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name: matchName(name) });
 const queryHeadline = () => screen.queryByRole('heading', { name: /Jede Gebühr/ });
 const getSelectedTab = () =>
   screen.getByRole('tab', { selected: true, name: /^(Einfach|Strafrecht|Optionen)/ });
-const advanceTime = (timeMs: number) => act(() => jest.advanceTimersByTimeAsync(timeMs));
 
 async function openPaywall(
   options?: Parameters<typeof renderApp>[0],
@@ -45,7 +38,7 @@ async function openPaywallOffline(options?: Parameters<typeof renderApp>[0]) {
 /** Opens the Paywall from Settings, which sets no continuation. */
 async function pressStatusCard(title: string) {
   await openTab('Settings');
-  await press(title);
+  await pressControl(title);
 }
 
 beforeEach(() => Dimensions.set({ window: INITIAL_WINDOW }));
@@ -95,16 +88,20 @@ describe('the offer', () => {
   test('keeps a running request when a larger font moves the buttons into the list', async () => {
     const { billing } = await openPaywall();
     billing.setBehavior('timeout');
-    await press(PURCHASE);
+    await pressControl(PURCHASE);
     act(() => Dimensions.set({ window: { ...INITIAL_WINDOW, height: 568, fontScale: 2 } }));
     expect(getButton(PURCHASE)).toBeBusy();
   });
 });
 
 describe('loading the price', () => {
-  test('shows a spinner and offers no trial before the price is known', async () => {
+  test('shows a spinner before the price is known', async () => {
     await openPaywall({}, 'timeout');
     expect(getButton(PURCHASE)).toBeBusy();
+  });
+
+  test('offers no trial before the price is known', async () => {
+    await openPaywall({}, 'timeout');
     expect(getButton(TRIAL)).toBeDisabled();
   });
 
@@ -127,7 +124,7 @@ describe('loading the price', () => {
   test.each([RETRY, RESTORE])('%s loads the price again after a failure', async label => {
     const { billing } = await openPaywall({}, 'fail');
     billing.setBehavior('succeed');
-    await press(label);
+    await pressControl(label);
     expect(getButton(PURCHASE)).toBeEnabled();
   });
 });
@@ -140,7 +137,7 @@ describe('offline', () => {
 
   test('Restore reports the store as unreachable', async () => {
     await openPaywallOffline({ languageTag: 'en-US' });
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
     expect(screen.getByText('Store not reachable, try again')).toBeOnTheScreen();
   });
 
@@ -158,7 +155,7 @@ describe('a request', () => {
     async label => {
       const { billing } = await openPaywall();
       billing.setBehavior('timeout');
-      await press(label);
+      await pressControl(label);
       expect(getButton(label)).toBeBusy();
       [TRIAL, PURCHASE, RESTORE].forEach(name => expect(getButton(name)).toBeDisabled());
     },
@@ -167,10 +164,10 @@ describe('a request', () => {
   test('offers a retry after 15 s, which repeats the purchase', async () => {
     const { billing } = await openPaywall();
     billing.setBehavior('timeout');
-    await press(PURCHASE);
+    await pressControl(PURCHASE);
     await advanceTime(15_000);
     await act(async () => billing.setBehavior('succeed'));
-    await press(RETRY);
+    await pressControl(RETRY);
     expect(billing.getAccountState().purchaseState).toBe('owned');
   });
 
@@ -179,7 +176,7 @@ describe('a request', () => {
     jest
       .spyOn(billing, 'purchase')
       .mockImplementation(runDialog => runDialog(() => new Promise(() => {})));
-    await press(PURCHASE);
+    await pressControl(PURCHASE);
     await advanceTime(59_000);
     expect(getButton(PURCHASE)).toBeBusy();
   });
@@ -194,7 +191,7 @@ describe('a request', () => {
     async (behavior, message) => {
       const { billing } = await openPaywall();
       billing.setBehavior(behavior);
-      await press(PURCHASE);
+      await pressControl(PURCHASE);
       expect(screen.getByText(message)).toBeOnTheScreen();
       expect(getButton(PURCHASE)).toBeEnabled();
     },
@@ -202,22 +199,22 @@ describe('a request', () => {
 
   test('a pending purchase is still shown when the Paywall opens again', async () => {
     await openPaywall({}, 'pending');
-    await press(PURCHASE);
-    await press('Schließen');
+    await pressControl(PURCHASE);
+    await pressControl('Schließen');
     await openTab('Criminal');
     expect(screen.getByText('Der Kauf ist noch nicht bestätigt')).toBeOnTheScreen();
   });
 
   test('the pending notice disappears when the store declines the payment', async () => {
     const { billing } = await openPaywall({}, 'pending');
-    await press(PURCHASE);
+    await pressControl(PURCHASE);
     await act(async () => billing.setAccountState({ purchaseState: 'notOwned' }));
     expect(screen.queryByText('Der Kauf ist noch nicht bestätigt')).toBeNull();
   });
 
   test('Restore says so if the account has no purchase', async () => {
     await openPaywall();
-    await press(RESTORE);
+    await pressControl(RESTORE);
     expect(screen.getByText('Kein Kauf gefunden')).toBeOnTheScreen();
   });
 });
@@ -227,13 +224,13 @@ describe('the account', () => {
     await renderApp({ account: 'trial' });
     await pressStatusCard('PRO im Test');
     expect(screen.getByText('Testphase: noch 7 Tage')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: matchName(TRIAL) })).toBeNull();
+    expect(queryButton(TRIAL)).toBeNull();
   });
 
   test('a used trial is explained and not offered again', async () => {
     await openPaywall({ account: 'trialExpired' });
     expect(screen.getByText('Ihre Testphase ist beendet')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: matchName(TRIAL) })).toBeNull();
+    expect(queryButton(TRIAL)).toBeNull();
   });
 
   test('an owner is offered nothing to buy', async () => {
@@ -247,7 +244,7 @@ describe('the account', () => {
 describe('after an unlock', () => {
   test.each([TRIAL, PURCHASE])('%s leads to the tapped tab', async label => {
     await openPaywall();
-    await press(label);
+    await pressControl(label);
     expect(getSelectedTab()).toHaveAccessibleName('Strafrecht');
   });
 
@@ -257,13 +254,13 @@ describe('after an unlock', () => {
     await startApp(services);
     await openTab('Criminal');
     services.billing.setBehavior('succeed');
-    await press(RESTORE);
+    await pressControl(RESTORE);
     expect(getSelectedTab()).toHaveAccessibleName('Strafrecht');
   });
 
   test('the approval of a pending purchase leads to the tapped tab', async () => {
     const { billing } = await openPaywall({}, 'pending');
-    await press(PURCHASE);
+    await pressControl(PURCHASE);
     await act(async () => billing.approvePendingPurchase());
     expect(getSelectedTab()).toHaveAccessibleName('Strafrecht');
   });
@@ -271,7 +268,7 @@ describe('after an unlock', () => {
   test('a purchase that completes after its timeout leads to the tapped tab', async () => {
     const { billing } = await openPaywall();
     billing.setBehavior('timeout');
-    await press(PURCHASE);
+    await pressControl(PURCHASE);
     await advanceTime(15_000);
     await act(async () => {
       billing.setBehavior('succeed');
@@ -292,14 +289,14 @@ describe('after an unlock', () => {
   test('a purchase during the trial closes the Paywall with a confirmation', async () => {
     await renderApp({ account: 'trial' });
     await pressStatusCard('PRO im Test');
-    await press(PURCHASE);
+    await pressControl(PURCHASE);
     expect(queryHeadline()).toBeNull();
     expect(screen.getByText('PRO ist freigeschaltet')).toBeOnTheScreen();
   });
 
   test('a later purchase does not run the continuation again', async () => {
     const { billing } = await openPaywall();
-    await press(TRIAL);
+    await pressControl(TRIAL);
     await openTab('Simple');
     await act(async () => billing.setAccountState({ purchaseState: 'owned' }));
     expect(getSelectedTab()).toHaveAccessibleName('Einfach');
@@ -307,8 +304,8 @@ describe('after an unlock', () => {
 
   test('closing discards the continuation', async () => {
     const { billing } = await openPaywall({}, 'pending');
-    await press(PURCHASE);
-    await press('Schließen');
+    await pressControl(PURCHASE);
+    await pressControl('Schließen');
     await act(async () => billing.approvePendingPurchase());
     expect(getSelectedTab()).toHaveAccessibleName('Einfach');
   });

@@ -17,7 +17,7 @@ import { useStoreAction } from './useStoreAction';
 
 const MAXIMUM_HEADLINE_SCALE = 1.3;
 /** In dp at font scale 1. Below it, docked controls with a notice could exceed the screen. */
-const MINIMUM_HEIGHT_FOR_DOCKING = 560;
+const MINIMUM_DOCKING_HEIGHT_DP = 560;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const product = useProduct();
   const storeAction = useStoreAction();
   const { height, fontScale } = useWindowDimensions();
-  const shouldDockControls = height / fontScale >= MINIMUM_HEIGHT_FOR_DOCKING;
+  const shouldDockControls = height / fontScale >= MINIMUM_DOCKING_HEIGHT_DP;
   useCloseOnUnlock();
 
   const controls = (

@@ -28,13 +28,13 @@ type Props = {
 
 export function StoreNotice({ kind, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
-  const canRetry = onRetry !== undefined && RETRYABLE_KINDS.includes(kind);
+  const isRetryable = onRetry !== undefined && RETRYABLE_KINDS.includes(kind);
   return (
     <Notice
       tone={TONES[kind]}
       title={t(`paywall.notice.${kind}.title`)}
       message={t(`paywall.notice.${kind}.message`)}
-      actions={canRetry ? [{ label: t('common.retry'), onPress: onRetry }] : []}
+      actions={isRetryable ? [{ label: t('common.retry'), onPress: onRetry }] : []}
     />
   );
 }

@@ -9,11 +9,11 @@ import { PartyMarker } from '../../components/PartyMarker';
 import { Text } from '../../components/Text';
 import { SIZES, SPACING } from '../../context/theme/tokens';
 import type { Invoice } from '../../utils/fees/invoice/invoice';
+import { describeLawVersion } from '../../utils/sharing/lawLabels';
 import { describeLine } from '../../utils/sharing/lineDescription';
-import { describeLawVersion } from '../../utils/sharing/reportLabels';
 
 /** From 10,000 € a line's number, label and amount no longer fit side by side on a phone. */
-const LONG_AMOUNT_CENTS = 1_000_000;
+const MINIMUM_STACKED_AMOUNT_CENTS = 1_000_000;
 
 type Props = {
   title: string;
@@ -36,8 +36,8 @@ export function InvoiceCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasLongAmounts = invoice.lines.some(
-    line => Math.abs(line.amountCents) >= LONG_AMOUNT_CENTS,
+  const shouldStackLines = invoice.lines.some(
+    line => Math.abs(line.amountCents) >= MINIMUM_STACKED_AMOUNT_CENTS,
   );
   return (
     <Card testID={testID}>
@@ -60,7 +60,7 @@ export function InvoiceCard({
           key={index}
           {...describeLine(line, t)}
           amountCents={line.amountCents}
-          shouldStack={hasLongAmounts}
+          shouldStack={shouldStackLines}
           onPress={() => navigation.navigate('Help', { helpId: line.helpId, line })}
         />
       ))}

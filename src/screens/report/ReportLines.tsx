@@ -6,7 +6,8 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import type { Calculation } from '../../utils/fees/calculation';
 import type { CostReport } from '../../utils/fees/invoice/costReport';
-import { describeAppliedLaws, PARTY_ORDER } from '../../utils/sharing/reportLabels';
+import { describeAppliedLaws } from '../../utils/sharing/lawLabels';
+import { PARTY_ORDER } from '../../utils/sharing/reportLabels';
 import { hasMixedLawVersions } from '../../utils/sharing/reportText';
 import { StageSection } from './StageSection';
 

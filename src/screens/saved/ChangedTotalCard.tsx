@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/AmountRow';
 import { Card } from '../../components/Card';
@@ -9,7 +9,7 @@ import type { SavedCalculation } from '../../utils/storage/savedCalculations';
 /** Both totals, if this release calculates another one than the stored one. */
 export function ChangedTotalCard({ record }: { record: SavedCalculation }): ReactElement | null {
   const { t } = useTranslation();
-  const totalCents = useMemo(() => calculateTotalCents(record.calculation), [record.calculation]);
+  const totalCents = calculateTotalCents(record.calculation);
   if (totalCents === record.totalCents) {
     return null;
   }

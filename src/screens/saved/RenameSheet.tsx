@@ -24,7 +24,7 @@ export function RenameSheet({ record, onClose }: Props): ReactElement {
       heading={t('saved.rename')}
       text={text}
       onChangeText={setText}
-      actions={[{ label: t('saved.save'), write: renameRecord }]}
+      actions={[{ label: t('saved.save'), writeTitle: renameRecord }]}
       onClose={onClose}
     />
   );

@@ -5,39 +5,25 @@ import {
   createStoredItems,
   readCalculationItems,
 } from '../../../test/fixtures/storage/savedRecords';
-import {
-  createTestServices,
-  fill,
-  getField,
-  openTab,
-  press,
-  renderApp,
-  restartApp,
-  startApp,
-} from '../../../test/renderApp';
-import {
-  advanceTime,
-  chooseRowAction,
-  queryRow,
-  renderSavedTab,
-  saveAs,
-  TITLE_LABEL,
-} from '../../../test/savedHelpers';
+import { createTestServices, renderApp, restartApp, startApp } from '../../../test/renderApp';
+import { chooseRowAction, renderSavedTab, saveAs, TITLE_LABEL } from '../../../test/savedActions';
+import { getField, queryButton } from '../../../test/screenQueries';
+import { advanceTime, fillField, openTab, pressControl } from '../../../test/userActions';
 
 const OTHER_ITEMS = createStoredItems(createRecord('Andere Akte'));
 
 async function openSaveSheet(storedItems?: Record<string, string>) {
   const services = await renderApp({ storedItems });
-  await fill('Gegenstandswert', '5000');
-  await press('Speichern');
+  await fillField('Gegenstandswert', '5000');
+  await pressControl('Speichern');
   return services;
 }
 
 async function editSavedRecord() {
   const services = await renderSavedTab(createRecord('Miete'));
-  await press('Miete');
-  await press('Bearbeiten');
-  await fill('Gegenstandswert', '12.500');
+  await pressControl('Miete');
+  await pressControl('Bearbeiten');
+  await fillField('Gegenstandswert', '12.500');
   return services;
 }
 
@@ -53,20 +39,20 @@ test('suggests a title', async () => {
 
 test('keeps a calculation across a restart', async () => {
   const services = await openSaveSheet();
-  await fill(TITLE_LABEL, '  Miete 1/27 ');
-  await press('Speichern');
+  await fillField(TITLE_LABEL, '  Miete 1/27 ');
+  await pressControl('Speichern');
   await restartApp(services);
   await openTab('Saved');
-  expect(queryRow('Miete 1/27')).toHaveTextContent(/460,85\s€/);
+  expect(queryButton('Miete 1/27')).toHaveTextContent(/460,85\s€/);
 });
 
 test('adds to a list that is already loaded', async () => {
   await renderSavedTab();
   await openTab('Simple');
-  await fill('Gegenstandswert', '5000');
+  await fillField('Gegenstandswert', '5000');
   await saveAs('Miete');
   await openTab('Saved');
-  expect(queryRow('Miete')).toBeOnTheScreen();
+  expect(queryButton('Miete')).toBeOnTheScreen();
 });
 
 test('reads no other calculation at launch or when saving', async () => {
@@ -74,7 +60,7 @@ test('reads no other calculation at launch or when saving', async () => {
   const getItem = jest.spyOn(services.storage, 'getItem');
   const getMany = jest.spyOn(services.storage, 'getMany');
   await startApp(services);
-  await fill('Gegenstandswert', '5000');
+  await fillField('Gegenstandswert', '5000');
   await saveAs('Miete');
   expect(getItem.mock.calls.flat()).toEqual(['settings', 'drafts', 'entitlement']);
   expect(getMany).not.toHaveBeenCalled();
@@ -94,9 +80,9 @@ test('saves once on a double tap', async () => {
 
 test('keeps the typed title when the sheet is dismissed', async () => {
   await openSaveSheet();
-  await fill(TITLE_LABEL, 'Miete 1/27');
-  await press('Schließen');
-  await press('Speichern');
+  await fillField(TITLE_LABEL, 'Miete 1/27');
+  await pressControl('Schließen');
+  await pressControl('Speichern');
   expect(getField(TITLE_LABEL)).toHaveDisplayValue('Miete 1/27');
 });
 
@@ -105,8 +91,8 @@ test.each([
   ['121 characters', 'a'.repeat(121), 'Der Titel darf höchstens 120 Zeichen lang sein.'],
 ])('refuses %s', async (_description, title, message) => {
   const { storage } = await openSaveSheet();
-  await fill(TITLE_LABEL, title);
-  await press('Speichern');
+  await fillField(TITLE_LABEL, title);
+  await pressControl('Speichern');
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(await readCalculationItems(storage)).toEqual({});
 });
@@ -120,7 +106,7 @@ test.each([
   '<b>fett</b> &amp;',
 ])('shows and shares the title %j as typed', async title => {
   const services = await renderApp();
-  await fill('Gegenstandswert', '5000');
+  await fillField('Gegenstandswert', '5000');
   await saveAs(title);
   await restartApp(services);
   await openTab('Saved');
@@ -134,9 +120,9 @@ test.each([
 describe('a failing write', () => {
   async function failToSave() {
     const services = await openSaveSheet(OTHER_ITEMS);
-    await fill(TITLE_LABEL, 'Miete 1/27');
+    await fillField(TITLE_LABEL, 'Miete 1/27');
     jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
-    await press('Speichern');
+    await pressControl('Speichern');
     return services;
   }
 
@@ -154,33 +140,33 @@ describe('a failing write', () => {
 
   test('can be retried', async () => {
     await failToSave();
-    await press('Speichern');
+    await pressControl('Speichern');
     await openTab('Saved');
-    expect(queryRow('Miete 1/27')).toBeOnTheScreen();
+    expect(queryButton('Miete 1/27')).toBeOnTheScreen();
   });
 });
 
 describe('a reopened calculation', () => {
   test('can be updated', async () => {
     await editSavedRecord();
-    await press('Speichern');
-    await press('Aktualisieren');
+    await pressControl('Speichern');
+    await pressControl('Aktualisieren');
     await openTab('Saved');
     expect(screen.getByTestId('saved-row')).toHaveTextContent(/Miete.*919,10\s€/);
   });
 
   test('can be saved as a copy', async () => {
     await editSavedRecord();
-    await press('Speichern');
-    await press('Als Kopie speichern');
+    await pressControl('Speichern');
+    await pressControl('Als Kopie speichern');
     await openTab('Saved');
-    expect(queryRow('Miete')).toHaveTextContent(/460,85\s€/);
-    expect(queryRow('Miete (Kopie)')).toHaveTextContent(/919,10\s€/);
+    expect(queryButton('Miete')).toHaveTextContent(/460,85\s€/);
+    expect(queryButton('Miete (Kopie)')).toHaveTextContent(/919,10\s€/);
   });
 
   test('is not overwritten by the return key', async () => {
     await editSavedRecord();
-    await press('Speichern');
+    await pressControl('Speichern');
     expect(getField(TITLE_LABEL).props.onSubmitEditing).toBeUndefined();
   });
 
@@ -204,7 +190,7 @@ describe('a reopened calculation', () => {
     await openTab('Saved');
     await chooseRowAction('Miete', 'Löschen');
     await openTab('Simple');
-    await press('Speichern');
+    await pressControl('Speichern');
     expect(screen.getByText(/wurde gelöscht/)).toBeOnTheScreen();
   });
 
@@ -212,16 +198,16 @@ describe('a reopened calculation', () => {
     const storedItems = createStoredItems(createProRecord('Altfall'));
     const services = await renderApp({ account: 'trial', storedItems });
     await openTab('Saved');
-    await press('Altfall');
-    await press('Bearbeiten');
+    await pressControl('Altfall');
+    await pressControl('Bearbeiten');
     services.clock.advanceDays(8);
     await restartApp(services);
-    await press('Optionen entfernen');
-    await press('Entfernen');
-    await press('Speichern');
-    await press('Speichern');
+    await pressControl('Optionen entfernen');
+    await pressControl('Entfernen');
+    await pressControl('Speichern');
+    await pressControl('Speichern');
     await openTab('Saved');
-    expect(queryRow('Altfall (Kopie)')).toHaveTextContent(/460,85\s€/);
+    expect(queryButton('Altfall (Kopie)')).toHaveTextContent(/460,85\s€/);
     expect(await readCalculationItems(services.storage)).toMatchObject(storedItems);
   });
 });

@@ -6,7 +6,7 @@ import { type Calculation, calculateTotalCents } from '../../utils/fees/calculat
 import { formatCents } from '../../utils/money/formatting';
 import { suggestTitle } from '../../utils/saved/descriptions';
 import { createCopyTitle } from '../../utils/saved/titles';
-import { formatDate } from '../../utils/sharing/reportLabels';
+import { formatDate } from '../../utils/sharing/lawLabels';
 import type { Draft } from '../../utils/storage/drafts';
 import type { SavedCalculation } from '../../utils/storage/savedCalculations';
 import { type TitleAction, TitleSheet } from './TitleSheet';
@@ -51,7 +51,7 @@ export function SaveSheet({
   }
 
   function getChoice(): { hint?: string; actions: TitleAction[] } {
-    const actions = [{ label: t('saved.save'), write: saveAsNew }];
+    const actions = [{ label: t('saved.save'), writeTitle: saveAsNew }];
     if (!original) {
       return { hint: origin ? t('saved.original.missing') : undefined, actions };
     }
@@ -60,7 +60,7 @@ export function SaveSheet({
     }
     const updateAction: TitleAction = {
       label: t('saved.update'),
-      write: title => saveCalculation(title, original),
+      writeTitle: title => saveCalculation(title, original),
     };
     const effect = t('saved.original.editable', {
       date: formatDate(new Date(original.updatedAt)),
@@ -72,8 +72,8 @@ export function SaveSheet({
     return {
       hint: `${original.title}: ${effect}`,
       actions: isRetitled
-        ? [{ label: t('saved.saveAsNew'), write: saveAsNew }, updateAction]
-        : [updateAction, { label: t('saved.saveCopy'), write: saveAsNew }],
+        ? [{ label: t('saved.saveAsNew'), writeTitle: saveAsNew }, updateAction]
+        : [updateAction, { label: t('saved.saveCopy'), writeTitle: saveAsNew }],
     };
   }
 

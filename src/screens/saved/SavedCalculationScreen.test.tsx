@@ -4,27 +4,29 @@ import {
   createRecord,
   createStoredItems,
 } from '../../../test/fixtures/storage/savedRecords';
-import { fill, getField, openTab, press, renderApp } from '../../../test/renderApp';
-import { queryRow, renderSavedTab, TITLE_LABEL } from '../../../test/savedHelpers';
+import { renderApp } from '../../../test/renderApp';
+import { renderSavedTab, TITLE_LABEL } from '../../../test/savedActions';
+import { getField, getHeadline, queryButton } from '../../../test/screenQueries';
+import { fillField, openTab, pressControl } from '../../../test/userActions';
 import { encodeRecord } from '../../utils/storage/recordCodec';
 import { DEFAULT_SETTINGS } from '../../utils/storage/settings';
 
 async function openRecord(record = createRecord('Miete')) {
   const services = await renderSavedTab(record);
-  await press(record.title);
+  await pressControl(record.title);
   return services;
 }
 
 async function chooseAction(label: string) {
-  await press('Weitere Aktionen');
-  await press(label);
+  await pressControl('Weitere Aktionen');
+  await pressControl(label);
 }
 
 test('shows the title, the date and the result', async () => {
   await openRecord();
   expect(screen.getByRole('heading', { name: 'Miete' })).toBeOnTheScreen();
   expect(screen.getByText('Gespeichert am 11.01.2027')).toBeOnTheScreen();
-  expect(screen.getByTestId('result-headline')).toHaveTextContent('460,85 €');
+  expect(getHeadline()).toHaveTextContent('460,85 €');
 });
 
 test('keeps its law version and VAT rate under other settings', async () => {
@@ -33,8 +35,8 @@ test('keeps its law version and VAT rate under other settings', async () => {
     storedItems: { settings: encodeRecord(settings), ...createStoredItems(createRecord('Miete')) },
   });
   await openTab('Saved');
-  await press('Miete');
-  await press('Bearbeiten');
+  await pressControl('Miete');
+  await pressControl('Bearbeiten');
   expect(screen.getByLabelText('Brutto nach § 13 RVG, 572,21 €')).toBeOnTheScreen();
 });
 
@@ -52,20 +54,20 @@ test('shows no second total if both agree', async () => {
 test('shows the new title after renaming', async () => {
   await openRecord();
   await chooseAction('Umbenennen');
-  await fill(TITLE_LABEL, 'Pacht');
-  await press('Speichern');
+  await fillField(TITLE_LABEL, 'Pacht');
+  await pressControl('Speichern');
   expect(screen.getByRole('heading', { name: 'Pacht' })).toBeOnTheScreen();
 });
 
 test('passes a new title on to the draft that was opened from it', async () => {
   const { share } = await openRecord();
-  await press('Bearbeiten');
+  await pressControl('Bearbeiten');
   await openTab('Saved');
-  await press('Miete');
+  await pressControl('Miete');
   await chooseAction('Umbenennen');
-  await fill(TITLE_LABEL, 'Pacht');
-  await press('Speichern');
-  await press('Zurück');
+  await fillField(TITLE_LABEL, 'Pacht');
+  await pressControl('Speichern');
+  await pressControl('Zurück');
   await openTab('Simple');
   await chooseAction('Als Text teilen');
   expect(share.shareText.mock.lastCall?.[0].subject).toBe('Pacht');
@@ -74,23 +76,23 @@ test('passes a new title on to the draft that was opened from it', async () => {
 describe('editing over unsaved work', () => {
   async function requestEditing() {
     await renderApp({ storedItems: createStoredItems(createRecord('Miete')) });
-    await fill('Gegenstandswert', '777');
+    await fillField('Gegenstandswert', '777');
     await openTab('Saved');
-    await press('Miete');
-    await press('Bearbeiten');
+    await pressControl('Miete');
+    await pressControl('Bearbeiten');
   }
 
   test('keeps the work if the user cancels', async () => {
     await requestEditing();
-    await press('Abbrechen');
-    await press('Zurück');
+    await pressControl('Abbrechen');
+    await pressControl('Zurück');
     await openTab('Simple');
     expect(getField('Gegenstandswert')).toHaveDisplayValue('777');
   });
 
   test('replaces the work if the user confirms', async () => {
     await requestEditing();
-    await press('Ersetzen');
+    await pressControl('Ersetzen');
     expect(getField('Gegenstandswert')).toHaveDisplayValue('5.000');
   });
 });
@@ -98,15 +100,15 @@ describe('editing over unsaved work', () => {
 describe('a PRO calculation without PRO', () => {
   test('can be shared', async () => {
     const { share } = await openRecord(createProRecord('Altfall'));
-    await press('Teilen');
-    await press('Als Text teilen');
+    await pressControl('Teilen');
+    await pressControl('Als Text teilen');
     expect(share.shareText.mock.lastCall?.[0].text).toMatch(/^Altfall\n[^]*393,90\s€/);
   });
 
   test('can be deleted, with undo in the list', async () => {
     await openRecord(createProRecord('Altfall'));
     await chooseAction('Löschen');
-    expect(queryRow('Altfall')).toBeNull();
+    expect(queryButton('Altfall')).toBeNull();
     expect(screen.getByRole('button', { name: 'Rückgängig' })).toBeOnTheScreen();
   });
 
@@ -118,8 +120,8 @@ describe('a PRO calculation without PRO', () => {
 
   test('opens in its calculator after unlocking', async () => {
     await openRecord(createProRecord('Altfall'));
-    await press('Bearbeiten');
-    await press(/^Dauerhaft freischalten/);
+    await pressControl('Bearbeiten');
+    await pressControl(/^Dauerhaft freischalten/);
     expect(getField('Gegenstandswert')).toHaveDisplayValue('5.000');
   });
 });

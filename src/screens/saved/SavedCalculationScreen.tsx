@@ -12,10 +12,11 @@ import { Text } from '../../components/Text';
 import { useAppStores } from '../../context/storeHooks';
 import { createThemedStyles } from '../../context/theme/theme';
 import { SIZES, SPACING } from '../../context/theme/tokens';
-import { formatDate } from '../../utils/sharing/reportLabels';
+import { formatDate } from '../../utils/sharing/lawLabels';
 import type { SavedCalculation } from '../../utils/storage/savedCalculations';
 import { useOpenCalculation } from '../calculator/useOpenCalculation';
 import type { ScreenProps } from '../navigation/routes';
+import { describeFeatures } from '../paywall/describeFeatures';
 import { useProGate } from '../paywall/useProGate';
 import { CalculationResult } from '../report/CalculationResult';
 import { ChangedTotalCard } from './ChangedTotalCard';
@@ -83,7 +84,7 @@ function RecordScreen({ record }: { record: SavedCalculation }): ReactElement {
           tone="locked"
           title={t('saved.readOnlyTitle')}
           message={t('saved.readOnlyMessage', {
-            features: lockedFeatures.map(feature => t(`pro.feature.${feature}`)).join(', '),
+            features: describeFeatures(lockedFeatures, t),
           })}
         />
       )}

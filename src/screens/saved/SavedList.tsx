@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardSlice } from '../../components/CardSlice';
@@ -20,10 +20,7 @@ type Props = {
 /** Draws each group of rows as one card. */
 export function SavedList({ items, header, scrollKey, onRename }: Props): ReactElement {
   const { t, i18n } = useTranslation();
-  const monthFormat = useMemo(
-    () => new Intl.DateTimeFormat(i18n.language, { month: 'long', year: 'numeric' }),
-    [i18n.language],
-  );
+  const monthFormat = new Intl.DateTimeFormat(i18n.language, { month: 'long', year: 'numeric' });
 
   function renderItem({ item }: { item: SavedListItem }): ReactElement {
     const { record, period, isFirstInGroup, isLastInGroup } = item;

@@ -5,23 +5,10 @@ import {
   createStoredItems,
   readCalculationItems,
 } from '../../../test/fixtures/storage/savedRecords';
-import {
-  fill,
-  flushUpdates,
-  getField,
-  openTab,
-  press,
-  renderApp,
-  restartApp,
-} from '../../../test/renderApp';
-import {
-  advanceTime,
-  chooseRowAction,
-  queryRow,
-  renderSavedTab,
-  swipeRow,
-  TITLE_LABEL,
-} from '../../../test/savedHelpers';
+import { flushUpdates, renderApp, restartApp } from '../../../test/renderApp';
+import { chooseRowAction, renderSavedTab, swipeRow, TITLE_LABEL } from '../../../test/savedActions';
+import { getField, queryButton } from '../../../test/screenQueries';
+import { advanceTime, fillField, openTab, pressControl } from '../../../test/userActions';
 
 const RENT = createRecord('Miete');
 const LOAN = createRecord('Darlehen', { updatedAt: new Date(2026, 11, 3).toISOString() });
@@ -37,7 +24,7 @@ test('leads from the empty state to Simple', async () => {
   await renderApp({ languageTag: 'en-US' });
   await openTab('Saved');
   expect(screen.getByText('No saved calculations yet')).toBeOnTheScreen();
-  await press('Calculate a fee');
+  await pressControl('Calculate a fee');
   expect(screen.getByTestId('tab-Simple')).toBeSelected();
 });
 
@@ -58,37 +45,37 @@ test('groups by date, newest first', async () => {
 
 test('drops the date groups when sorted by title', async () => {
   await renderSavedTab(LOAN, RENT);
-  await press('Sortieren');
-  await press('Titel von A bis Z', 'radio');
+  await pressControl('Sortieren');
+  await pressControl('Titel von A bis Z', 'radio');
   expect(screen.queryByText('Heute')).toBeNull();
   expect(screen.getByRole('button', { name: 'Sortieren, Titel von A bis Z' })).toBeOnTheScreen();
 });
 
 test('filters by the search text', async () => {
   await renderSavedTab(LOAN, RENT);
-  await fill(SEARCH_LABEL, 'darl');
+  await fillField(SEARCH_LABEL, 'darl');
   expect(listRowTitles()).toEqual(['Darlehen']);
 });
 
 test('leads from a search without a match back to the list', async () => {
   await renderSavedTab(RENT);
-  await fill(SEARCH_LABEL, 'Erbschein');
+  await fillField(SEARCH_LABEL, 'Erbschein');
   expect(screen.getByText('Keine Treffer')).toBeOnTheScreen();
-  await press('Alle anzeigen');
+  await pressControl('Alle anzeigen');
   expect(listRowTitles()).toEqual(['Miete']);
 });
 
 test('marks only the rows that are locked as PRO', async () => {
   await renderSavedTab(RENT, createProRecord('Altfall'));
-  expect(queryRow('Altfall')).toHaveTextContent(/PRO/);
-  expect(queryRow('Miete')).not.toHaveTextContent(/PRO/);
+  expect(queryButton('Altfall')).toHaveTextContent(/PRO/);
+  expect(queryButton('Miete')).not.toHaveTextContent(/PRO/);
 });
 
-test('renames a calculation for good', async () => {
+test('a new title survives a restart', async () => {
   const services = await renderSavedTab(RENT);
   await chooseRowAction('Miete', 'Umbenennen');
-  await fill(TITLE_LABEL, 'Pacht');
-  await press('Speichern');
+  await fillField(TITLE_LABEL, 'Pacht');
+  await pressControl('Speichern');
   await restartApp(services);
   await openTab('Saved');
   expect(listRowTitles()).toEqual(['Pacht']);
@@ -97,8 +84,8 @@ test('renames a calculation for good', async () => {
 test('duplicates a calculation under the current date', async () => {
   await renderSavedTab(LOAN);
   await chooseRowAction('Darlehen', 'Duplizieren');
-  expect(queryRow('Darlehen (Kopie)')).toHaveTextContent(/460,85\s€/);
-  expect(queryRow('Darlehen')).toBeOnTheScreen();
+  expect(queryButton('Darlehen (Kopie)')).toHaveTextContent(/460,85\s€/);
+  expect(queryButton('Darlehen')).toBeOnTheScreen();
   expect(screen.getByText('Heute')).toBeOnTheScreen();
 });
 
@@ -138,9 +125,9 @@ describe('deleting', () => {
     await renderSavedTab(RENT, LOAN);
     await swipeRow('Miete', -300);
     await swipeRow('Darlehen', -300);
-    await press('Rückgängig');
+    await pressControl('Rückgängig');
     expect(listRowTitles()).toEqual(['Darlehen']);
-    await press('Rückgängig');
+    await pressControl('Rückgängig');
     expect(listRowTitles().sort()).toEqual(['Darlehen', 'Miete']);
   });
 
@@ -150,7 +137,7 @@ describe('deleting', () => {
     await advanceTime(9_000);
     await chooseRowAction('Darlehen', 'Löschen');
     await advanceTime(9_000);
-    await press('Rückgängig');
+    await pressControl('Rückgängig');
     await advanceTime(10_000);
     expect(await readCalculationItems(storage)).toEqual(createStoredItems(LOAN));
   });
@@ -219,7 +206,7 @@ describe('a failing read', () => {
 
   test('can be retried', async () => {
     await failToLoad();
-    await press('Erneut versuchen');
+    await pressControl('Erneut versuchen');
     expect(listRowTitles()).toEqual(['Miete']);
   });
 });

@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../context/theme/theme';
 import { SPACING } from '../../context/theme/tokens';
 
 /** How far a row must be dragged, in dp, for the release to delete it. */
-const DELETION_DISTANCE = 120;
+const DELETION_DISTANCE_DP = 120;
 
 /** Transparent at rest, so that its colour does not bleed through the row's rounded corners. */
 function DeletionBackground({ progress }: { progress: SharedValue<number> }): ReactElement {
@@ -37,7 +37,7 @@ export function SwipeToDelete({ recordId, testID, onDelete, children }: Props): 
     <ReanimatedSwipeable
       ref={swipeableRef}
       testID={testID}
-      rightThreshold={DELETION_DISTANCE}
+      rightThreshold={DELETION_DISTANCE_DP}
       overshootRight={false}
       renderRightActions={renderBackground}
       onSwipeableOpen={onDelete}

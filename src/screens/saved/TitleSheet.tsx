@@ -10,7 +10,7 @@ import { findTitleProblem, MAXIMUM_TITLE_LENGTH } from '../../utils/saved/titles
 export type TitleAction = {
   label: string;
   /** Resolves to false if nothing was stored. */
-  write(title: string): Promise<boolean>;
+  writeTitle(title: string): Promise<boolean>;
 };
 
 type Props = {
@@ -57,7 +57,7 @@ export function TitleSheet({
     }
     isWriting.current = true;
     setRunningAction(action.label);
-    if (await action.write(title)) {
+    if (await action.writeTitle(title)) {
       onClose();
     } else {
       isWriting.current = false;

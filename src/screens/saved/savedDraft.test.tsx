@@ -1,25 +1,26 @@
 import { screen } from '@testing-library/react-native';
-import { fill, openTab, press, renderApp, type TestServices } from '../../../test/renderApp';
-import { advanceTime, chooseRowAction, saveAs, TITLE_LABEL } from '../../../test/savedHelpers';
+import { renderApp, type TestServices } from '../../../test/renderApp';
+import { chooseRowAction, saveAs, TITLE_LABEL } from '../../../test/savedActions';
+import { advanceTime, fillField, openTab, pressControl } from '../../../test/userActions';
 
 const TITLE = 'Miete 12/27';
 
 async function saveSimpleFee() {
   const services = await renderApp();
-  await fill('Gegenstandswert', '5000');
+  await fillField('Gegenstandswert', '5000');
   await saveAs(TITLE);
   return services;
 }
 
 async function copyText({ clipboard }: TestServices) {
-  await press('Weitere Aktionen');
-  await press('Text kopieren');
+  await pressControl('Weitere Aktionen');
+  await pressControl('Text kopieren');
   return clipboard.copyText.mock.lastCall?.[0];
 }
 
 async function setVatRateToZero() {
   await openTab('Settings');
-  await press('0 %', 'radio');
+  await pressControl('0 %', 'radio');
   await openTab('Simple');
 }
 
@@ -30,7 +31,7 @@ test('the text of a saved draft carries its title', async () => {
 
 test('the text of a changed draft does not carry the title of the earlier case', async () => {
   const services = await saveSimpleFee();
-  await fill('Gegenstandswert', '80000');
+  await fillField('Gegenstandswert', '80000');
   expect(await copyText(services)).not.toContain(TITLE);
 });
 
@@ -45,8 +46,8 @@ test('the text of a draft does not carry the title of a deleted calculation', as
 
 test('with another title, saving as a new calculation is the first action', async () => {
   await saveSimpleFee();
-  await press('Speichern');
-  await fill(TITLE_LABEL, 'Werklohn 13/27');
+  await pressControl('Speichern');
+  await fillField(TITLE_LABEL, 'Werklohn 13/27');
   const [firstAction] = screen.getAllByRole('button', {
     name: /Als neue Berechnung|Aktualisieren/,
   });
@@ -62,6 +63,6 @@ test('a saved draft keeps its VAT rate when the setting changes', async () => {
 test('a saved draft can take the VAT rate of the settings', async () => {
   await saveSimpleFee();
   await setVatRateToZero();
-  await press('Mit 0 % rechnen');
+  await pressControl('Mit 0 % rechnen');
   expect(screen.getByLabelText('Brutto, 480,85 €')).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ export function useSavedList(
   const [now, setNow] = useState(() => clock.getNow());
   useFocusEffect(useCallback(() => setNow(clock.getNow()), [clock]));
 
+  // React Compiler would cache the three steps together, and so sort at every keystroke.
   const sortedEntries = useMemo(
     () => sortEntries(records.map(createEntry), order),
     [records, order],

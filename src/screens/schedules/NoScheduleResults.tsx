@@ -8,7 +8,7 @@ import {
   findSearchAlternatives,
   type SearchAlternative,
 } from '../../utils/schedules/scheduleSearch';
-import { getLawVersionLabel } from '../../utils/sharing/reportLabels';
+import { getLawVersionLabel } from '../../utils/sharing/lawLabels';
 
 type Props = {
   schedule: Schedule;

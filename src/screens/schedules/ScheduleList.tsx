@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type RefObject, useMemo } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { CardSlice } from '../../components/CardSlice';
 import { SearchableList } from '../../components/SearchableList';
 import type { ScheduleListItem } from '../../utils/schedules/scheduleOutline';
@@ -20,10 +20,7 @@ type Props = {
 /** Entries as cards below sticky outline headers. */
 export function ScheduleList({ listRef, scrollKey, items, query, header }: Props): ReactElement {
   const navigation = useNavigation();
-  const headerIndexes = useMemo(
-    () => items.flatMap((item, index) => (item.type === 'header' ? [index] : [])),
-    [items],
-  );
+  const headerIndexes = items.flatMap((item, index) => (item.type === 'header' ? [index] : []));
 
   function renderItem({ item }: { item: ScheduleListItem }): ReactElement {
     if (item.type === 'header') {

@@ -1,5 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fill, flushUpdates, matchName, openTab, press, renderApp } from '../../../test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { getButton, getHeadline, queryButton } from '../../../test/screenQueries';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressControl,
+  selectLawVersion,
+  typeQuery,
+} from '../../../test/userActions';
 
 async function openSchedules(options: Parameters<typeof renderApp>[0] = {}) {
   const services = await renderApp({ account: 'pro', ...options });
@@ -7,76 +16,63 @@ async function openSchedules(options: Parameters<typeof renderApp>[0] = {}) {
   return services;
 }
 
-async function search(query: string) {
-  fireEvent.changeText(screen.getByRole('searchbox'), query);
-  await flushUpdates();
-}
-
 async function openEntry(reference: string) {
   const services = await openSchedules();
-  await search(reference);
-  await press(reference);
+  await typeQuery(reference);
+  await pressControl(reference);
   return services;
 }
-
-async function selectLawVersion(label: string) {
-  await press('Gebührenrecht');
-  await press(label, 'radio');
-}
-
-const getRow = (name: string) => screen.getByRole('button', { name: matchName(name) });
-const getHeadline = () => screen.getByTestId('result-headline');
 
 describe('the list', () => {
   test('starts with the first part of the VV', async () => {
     await openSchedules();
-    expect(getRow('VV 1000, Einigungsgebühr, 1,5')).toBeOnTheScreen();
+    expect(getButton('VV 1000, Einigungsgebühr, 1,5')).toBeOnTheScreen();
   });
 
   test('switches to the KV', async () => {
     await openSchedules();
-    await press('Gericht · KV GKG', 'tab');
-    expect(getRow('KV 1100')).toBeOnTheScreen();
+    await pressControl('Gericht · KV GKG', 'tab');
+    expect(getButton('KV 1100')).toBeOnTheScreen();
   });
 
   test('offers every part in the outline', async () => {
     await openSchedules();
-    await press('Gliederung');
+    await pressControl('Gliederung');
     expect(screen.getByText('Teil 7 · Nr. 7000 bis 7008')).toBeOnTheScreen();
   });
 
   test('finds "KV 1210" while the VV is selected', async () => {
     await openSchedules();
-    await search('KV 1210');
-    expect(getRow('KV 1210')).toBeOnTheScreen();
+    await typeQuery('KV 1210');
+    expect(getButton('KV 1210')).toBeOnTheScreen();
   });
 
   test('shows the amounts of the selected law version', async () => {
     await openSchedules();
-    await search('7003');
+    await typeQuery('7003');
     await selectLawVersion('Ab 08/2013');
-    expect(getRow('VV 7003')).toHaveTextContent(/0,30\s€/);
+    expect(getButton('VV 7003')).toHaveTextContent(/0,30\s€/);
   });
 
   test('says how to search if nothing matches', async () => {
     await openSchedules();
-    await search('Zauberspruch');
+    await typeQuery('Zauberspruch');
     expect(screen.getByText(/Suchen Sie mit weniger Wörtern/)).toBeOnTheScreen();
   });
 
   test('leads to the hits in the other schedule', async () => {
     await openSchedules();
-    await search('8210');
-    await press(/Treffer im KV/);
-    expect(getRow('KV 8210')).toBeOnTheScreen();
+    await typeQuery('8210');
+    await pressControl(/Treffer im KV/);
+    expect(getButton('KV 8210')).toBeOnTheScreen();
   });
 
   test('leads to the hits in another law version', async () => {
     await openSchedules();
     await selectLawVersion('Ab 01/2021');
-    await search('KV 1217');
-    await press(/Treffer im KV GKG · Ab 06\/2025/);
-    expect(getRow('KV 1217')).toBeOnTheScreen();
+    await typeQuery('KV 1217');
+    await pressControl(/Treffer im KV GKG · Ab 06\/2025/);
+    expect(getButton('KV 1217')).toBeOnTheScreen();
   });
 
   test('says in English that the texts are German', async () => {
@@ -87,7 +83,7 @@ describe('the list', () => {
   test('locks when the trial ends', async () => {
     const { clock } = await openSchedules({ account: 'trial' });
     clock.advanceDays(8);
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceTime(60_000);
     expect(screen.queryByRole('searchbox')).toBeNull();
   });
 });
@@ -101,19 +97,19 @@ describe('an entry', () => {
 
   test('shows the fee on a value', async () => {
     await openEntry('VV 3100');
-    await fill('Gegenstandswert', '5.000');
+    await fillField('Gegenstandswert', '5.000');
     expect(getHeadline()).toHaveTextContent('460,85 €');
   });
 
   test('shows the § 49 fee', async () => {
     await openEntry('VV 3100');
-    await fill('Gegenstandswert', '5.000');
+    await fillField('Gegenstandswert', '5.000');
     expect(screen.getByLabelText('PKH (§ 49), 414,70 €')).toBeOnTheScreen();
   });
 
   test('compares the fee across law versions', async () => {
     await openEntry('VV 3100');
-    await fill('Gegenstandswert', '5.000');
+    await fillField('Gegenstandswert', '5.000');
     expect(
       screen.getByLabelText(
         '1,3-Gebühr, Ab 08/2013: 393,90 €, Ab 01/2021: 434,20 €, Ab 06/2025: 460,85 €',
@@ -125,14 +121,14 @@ describe('an entry', () => {
     'with a rate range shows %s',
     async expectedLabel => {
       await openEntry('VV 2300');
-      await fill('Gegenstandswert', '5.000');
+      await fillField('Gegenstandswert', '5.000');
       expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
     },
   );
 
   test('applies its own minimum', async () => {
     await openEntry('KV 1100');
-    await fill('Streitwert', '500');
+    await fillField('Streitwert', '500');
     expect(getHeadline()).toHaveTextContent('38,00 €');
   });
 
@@ -143,7 +139,7 @@ describe('an entry', () => {
 
   test('names the cause of an invalid value', async () => {
     await openEntry('VV 3100');
-    await fill('Gegenstandswert', '31.000.000');
+    await fillField('Gegenstandswert', '31.000.000');
     expect(screen.getByRole('alert')).toHaveTextContent(/30/);
   });
 
@@ -168,12 +164,12 @@ describe('an entry', () => {
   test('hides a related entry that the law version lacks', async () => {
     await openEntry('KV 1210');
     await selectLawVersion('Ab 01/2021');
-    expect(screen.queryByRole('button', { name: matchName('KV 1216') })).toBeNull();
+    expect(queryButton('KV 1216')).toBeNull();
   });
 
   test('opens a related entry', async () => {
     await openEntry('VV 3100');
-    await press('VV 3104');
+    await pressControl('VV 3104');
     expect(
       screen.getByRole('heading', { name: 'Terminsgebühr, erster Rechtszug' }),
     ).toBeOnTheScreen();
@@ -181,7 +177,7 @@ describe('an entry', () => {
 
   test('copies its citation', async () => {
     const { clipboard } = await openEntry('VV 3100');
-    await press('Nummer kopieren');
+    await pressControl('Nummer kopieren');
     expect(clipboard.copyText).toHaveBeenCalledWith('Nr.\u00A03100 VV RVG');
   });
 });
@@ -189,7 +185,7 @@ describe('an entry', () => {
 describe('the value tables', () => {
   test('start with the lowest bracket of § 13 RVG', async () => {
     await openSchedules();
-    await press('Gebührentabellen');
+    await pressControl('Gebührentabellen');
     expect(
       screen.getByLabelText('bis 500 €, 1,0-Gebühr 51,50 €, 1,3-Gebühr 66,95 €'),
     ).toBeOnTheScreen();
@@ -197,9 +193,9 @@ describe('the value tables', () => {
 
   test('give the court fee of a value above 500,000 €', async () => {
     await openSchedules();
-    await press('Gebührentabellen');
-    await press('§ 34 GKG', 'tab');
-    await fill('Zum Wert springen', '600.000');
+    await pressControl('Gebührentabellen');
+    await pressControl('§ 34 GKG', 'tab');
+    await fillField('Zum Wert springen', '600.000');
     // § 34 Abs. 1 GKG: 4,138 € and two steps of 210 €.
     expect(screen.getByText('1,0-Gebühr: 4.558,00 €')).toBeOnTheScreen();
   });

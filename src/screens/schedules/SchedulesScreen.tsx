@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -7,7 +7,7 @@ import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useHasPro } from '../../context/storeHooks';
 import { SPACING } from '../../context/theme/tokens';
-import { useDefaultLawVersion } from '../../context/useCalculator';
+import { useDefaultLawVersion } from '../../context/useDefaultLawVersion';
 import type { LawVersion } from '../../utils/law/lawVersions';
 import type { Schedule } from '../../utils/law/scheduleAmount';
 import { SCHEDULES } from '../../utils/schedules/scheduleEntries';
@@ -43,10 +43,8 @@ export function SchedulesScreen(): ReactElement {
   const lawVersion = selectedLawVersion ?? defaultLawVersion;
   const isSearching = removeCitationWords(query) !== '';
 
-  const items = useMemo(() => {
-    const entries = searchSchedule(schedule, lawVersion, query);
-    return isSearching ? createEntryItems(entries) : createOutlineItems(schedule, entries);
-  }, [schedule, lawVersion, query, isSearching]);
+  const entries = searchSchedule(schedule, lawVersion, query);
+  const items = isSearching ? createEntryItems(entries) : createOutlineItems(schedule, entries);
   const hasItems = items.length > 0;
 
   useEffect(prepareScheduleSearch, []);

@@ -14,7 +14,7 @@ import {
 
 const FULL_RATE_THOUSANDTHS = 1000;
 /** Below this width per unit of font scale, the table omits the proceedings fee. */
-const MINIMUM_WIDTH_FOR_THREE_COLUMNS = 340;
+const MINIMUM_THREE_COLUMN_WIDTH_DP = 340;
 
 /** `selectedIndex` is -1 if no row is selected. */
 type Props = { valueTable: ValueTable; selectedIndex: number };
@@ -25,7 +25,7 @@ export function ValueTableList({ valueTable, selectedIndex }: Props): ReactEleme
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ValueTableRow>>(null);
   const { width, fontScale } = useWindowDimensions();
-  const feeColumnCount = width / fontScale < MINIMUM_WIDTH_FOR_THREE_COLUMNS ? 1 : 2;
+  const feeColumnCount = width / fontScale < MINIMUM_THREE_COLUMN_WIDTH_DP ? 1 : 2;
   const feeTitles = [FULL_RATE_THOUSANDTHS, valueTable.proceedingsRateThousandths]
     .slice(0, feeColumnCount)
     .map(rate => t('schedules.figure.fee', { rate: formatRate(rate) }));

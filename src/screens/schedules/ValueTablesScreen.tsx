@@ -24,6 +24,7 @@ export function ValueTablesScreen({ route, navigation }: ScreenProps<'ValueTable
   const { lawVersion } = route.params;
   const [table, setTable] = useState<FeeTable>('rvg');
   const [valueText, setValueText] = useState('');
+  // The list scrolls in an effect that depends on this identity.
   const valueTable = useMemo(() => createValueTable(table, lawVersion), [table, lawVersion]);
   const { valueCents, error } = parseValueText(valueText);
   const selectedIndex = findRowIndex(valueTable, valueCents);

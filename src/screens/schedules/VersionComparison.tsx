@@ -7,10 +7,10 @@ import { SPACING } from '../../context/theme/tokens';
 import { LAW_VERSIONS, type LawVersion } from '../../utils/law/lawVersions';
 import { MISSING_AMOUNT } from '../../utils/money/formatting';
 import type { ComparisonRow } from '../../utils/schedules/entryFigures';
-import { getLawVersionLabel } from '../../utils/sharing/reportLabels';
+import { getLawVersionLabel } from '../../utils/sharing/lawLabels';
 
 /** Below this width per unit of font scale, each law version gets its own line. */
-const MINIMUM_WIDTH_FOR_COLUMNS = 320;
+const MINIMUM_SIDE_BY_SIDE_WIDTH_DP = 320;
 
 type Props = { rows: ComparisonRow[]; lawVersion: LawVersion };
 
@@ -18,7 +18,7 @@ type Props = { rows: ComparisonRow[]; lawVersion: LawVersion };
 export function VersionComparison({ rows, lawVersion }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MINIMUM_WIDTH_FOR_COLUMNS;
+  const isStacked = width / fontScale < MINIMUM_SIDE_BY_SIDE_WIDTH_DP;
 
   function renderCell(version: LawVersion, text: string): ReactElement {
     const isSelected = version === lawVersion;

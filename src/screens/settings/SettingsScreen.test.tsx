@@ -1,16 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { createTestServices, renderApp, restartApp, startApp } from '../../../test/renderApp';
+import { getButton, getHeadline, matchName } from '../../../test/screenQueries';
 import {
-  createTestServices,
-  fill,
-  matchName,
+  advanceTime,
+  fillField,
   openTab,
-  press,
-  renderApp,
-  restartApp,
-  startApp,
-} from '../../../test/renderApp';
+  pressControl,
+  selectLawVersion,
+} from '../../../test/userActions';
 
-const getButton = (name: string) => screen.getByRole('button', { name: matchName(name) });
 const getGrossAmount = () => screen.getByLabelText(/^Brutto nach § 13 RVG/);
 
 async function openSettings(options?: Parameters<typeof renderApp>[0]) {
@@ -22,12 +20,12 @@ async function openSettings(options?: Parameters<typeof renderApp>[0]) {
 /** The 1.3 fee for 5,000 € is 460.85 € under the current law, and 480.85 € with VV 7002. */
 async function calculateInSimple() {
   await openTab('Simple');
-  await fill('Gegenstandswert', '5000');
+  await fillField('Gegenstandswert', '5000');
 }
 
 async function typeVatRate(text: string) {
-  await press('Anderer', 'radio');
-  await fill('Steuersatz', text);
+  await pressControl('Anderer', 'radio');
+  await fillField('Steuersatz', text);
 }
 
 describe('purchase status', () => {
@@ -47,7 +45,7 @@ describe('purchase status', () => {
   ])('after %d days the trial reads "%s"', async (dayCount, label) => {
     const { clock } = await openSettings({ account: 'trial' });
     clock.advanceDays(dayCount);
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceTime(60_000);
     expect(screen.getByText(label)).toBeOnTheScreen();
   });
 
@@ -57,13 +55,13 @@ describe('purchase status', () => {
     await startApp(services);
     await openTab('Settings');
     services.billing.setBehavior('succeed');
-    await press('Kauf wiederherstellen');
+    await pressControl('Kauf wiederherstellen');
     expect(getButton('Streitwerk PRO')).toBeOnTheScreen();
   });
 
   test('Restore says so if the account has no purchase', async () => {
     await openSettings();
-    await press('Kauf wiederherstellen');
+    await pressControl('Kauf wiederherstellen');
     expect(screen.getByText('Kein Kauf gefunden')).toBeOnTheScreen();
   });
 });
@@ -76,18 +74,16 @@ describe('default fee law', () => {
 
   test('applies in Simple after a restart', async () => {
     const services = await openSettings();
-    await press('Gebührenrecht');
-    await press('Ab 01/2021', 'radio');
+    await selectLawVersion('Ab 01/2021');
     await restartApp(services);
     await calculateInSimple();
-    expect(screen.getByTestId('result-headline')).toHaveTextContent('434,20 €');
+    expect(getHeadline()).toHaveTextContent('434,20 €');
   });
 
   test('the 2013 law is selected after unlocking', async () => {
     await openSettings();
-    await press('Gebührenrecht');
-    await press('Ab 08/2013, PRO', 'radio');
-    await press('7 Tage kostenlos testen');
+    await selectLawVersion('Ab 08/2013, PRO');
+    await pressControl('7 Tage kostenlos testen');
     expect(getButton('Gebührenrecht, Ab 08/2013')).toBeOnTheScreen();
   });
 });
@@ -98,7 +94,7 @@ describe('VAT rate', () => {
     ['0 %', /480,85/],
   ])('%s applies in Simple', async (label, grossAmount) => {
     await openSettings();
-    await press(label, 'radio');
+    await pressControl(label, 'radio');
     await calculateInSimple();
     expect(getGrossAmount()).toHaveAccessibleName(grossAmount);
   });
@@ -106,7 +102,7 @@ describe('VAT rate', () => {
   test('a typed rate applies in Simple after a restart', async () => {
     const services = await openSettings();
     await typeVatRate('7,5');
-    await press('Übernehmen');
+    await pressControl('Übernehmen');
     await restartApp(services);
     await calculateInSimple();
     expect(getGrossAmount()).toHaveAccessibleName(/516,91/);
@@ -115,23 +111,28 @@ describe('VAT rate', () => {
   test('a typed rate shows on its chip', async () => {
     await openSettings();
     await typeVatRate('7,5');
-    await press('Übernehmen');
+    await pressControl('Übernehmen');
     expect(screen.getByRole('radio', { name: matchName('7,5 %') })).toBeChecked();
   });
 
-  test('an invalid rate has an inline message and cannot be applied', async () => {
+  test('an invalid rate has an inline message', async () => {
     await openSettings();
     await typeVatRate('150');
     expect(screen.getByRole('alert')).toHaveTextContent('Mehr als 100 % sind nicht möglich.');
+  });
+
+  test('an invalid rate cannot be applied', async () => {
+    await openSettings();
+    await typeVatRate('150');
     expect(getButton('Übernehmen')).toBeDisabled();
   });
 
   test('an invalid rate keeps the last rate, not its own valid prefix', async () => {
     await openSettings();
-    await press('16 %', 'radio');
+    await pressControl('16 %', 'radio');
     await typeVatRate('15');
-    await fill('Steuersatz', '150');
-    await press('Schließen');
+    await fillField('Steuersatz', '150');
+    await pressControl('Schließen');
     expect(screen.getByRole('radio', { name: matchName('16 %') })).toBeChecked();
   });
 });
@@ -139,13 +140,13 @@ describe('VAT rate', () => {
 describe('language', () => {
   test('changes at once', async () => {
     await openSettings();
-    await press('English', 'radio');
+    await pressControl('English', 'radio');
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
   test('overrides the device language after a restart', async () => {
     const services = await openSettings({ languageTag: 'en-US' });
-    await press('Deutsch', 'radio');
+    await pressControl('Deutsch', 'radio');
     await restartApp(services);
     expect(screen.getByRole('tab', { name: 'Optionen' })).toBeOnTheScreen();
   });
@@ -153,6 +154,6 @@ describe('language', () => {
 
 test.each(['Hilfe und Erläuterungen', 'Über Streitwerk'])('"%s" opens its screen', async label => {
   await openSettings();
-  await press(label);
+  await pressControl(label);
   expect(getButton('Zurück')).toBeOnTheScreen();
 });

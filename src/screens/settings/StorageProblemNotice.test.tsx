@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { fill, getField, openTab, press, renderApp, restartApp } from '../../../test/renderApp';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { getField } from '../../../test/screenQueries';
+import { fillField, openTab, pressControl } from '../../../test/userActions';
 
 const CORRUPT_TEXT = '{"formatVersion":1,"da';
 const NEWER_TEXT = '{"formatVersion":2,"data":{}}';
@@ -11,7 +13,7 @@ test.each([
   ['settings', NEWER_TEXT, /Optionen nicht geladen.*neueren Version/],
 ])('reports the %s record %s and leaves it untouched', async (key, text, message) => {
   const { storage } = await renderApp({ storedItems: { [key]: text } });
-  await fill('Gegenstandswert', '5000');
+  await fillField('Gegenstandswert', '5000');
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(await storage.getItem(key)).toBe(text);
 });
@@ -24,11 +26,11 @@ test('reports an unreadable entitlement in Settings', async () => {
 
 test('keeps the stored drafts after a failing read', async () => {
   const services = await renderApp();
-  await fill('Gegenstandswert', '5000');
+  await fillField('Gegenstandswert', '5000');
   const getItem = jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('I/O error'));
   await restartApp(services);
   expect(screen.getByText('Letzte Eingaben nicht geladen')).toBeOnTheScreen();
-  await fill('Gegenstandswert', '777');
+  await fillField('Gegenstandswert', '777');
   getItem.mockRestore();
   await restartApp(services);
   expect(getField('Gegenstandswert')).toHaveDisplayValue('5.000');
@@ -36,16 +38,16 @@ test('keeps the stored drafts after a failing read', async () => {
 
 test('replaces nothing if the user cancels', async () => {
   const { storage } = await renderApp({ storedItems: { drafts: CORRUPT_TEXT } });
-  await press('Daten ersetzen');
-  await press('Abbrechen');
+  await pressControl('Daten ersetzen');
+  await pressControl('Abbrechen');
   expect(await storage.getItem('drafts')).toBe(CORRUPT_TEXT);
 });
 
 test('replaces an unreadable record after confirmation', async () => {
   const services = await renderApp({ storedItems: { drafts: CORRUPT_TEXT } });
-  await fill('Gegenstandswert', '777');
-  await press('Daten ersetzen');
-  await press('Daten ersetzen');
+  await fillField('Gegenstandswert', '777');
+  await pressControl('Daten ersetzen');
+  await pressControl('Daten ersetzen');
   expect(screen.queryByRole('alert')).toBeNull();
   await restartApp(services);
   expect(getField('Gegenstandswert')).toHaveDisplayValue('777');
@@ -54,10 +56,10 @@ test('replaces an unreadable record after confirmation', async () => {
 test('reports a failing write until a retry succeeds', async () => {
   const services = await renderApp();
   const setItem = jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
-  await fill('Gegenstandswert', '777');
+  await fillField('Gegenstandswert', '777');
   expect(screen.getByRole('alert')).toHaveTextContent(/Eingaben nicht gesichert/);
   setItem.mockRestore();
-  await press('Erneut versuchen');
+  await pressControl('Erneut versuchen');
   expect(screen.queryByRole('alert')).toBeNull();
   expect(await services.storage.getItem('drafts')).toContain('"777"');
 });

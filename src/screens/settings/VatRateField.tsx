@@ -6,7 +6,7 @@ import { formatVatRate } from '../../utils/money/formatting';
 import { VatRateSheet } from './VatRateSheet';
 
 /** The standard rate, the one of July to December 2020, and none. */
-const COMMON_RATES = [0.19, 0.16, 0];
+const COMMON_VAT_RATES = [0.19, 0.16, 0];
 
 type VatChoice = number | 'other';
 
@@ -15,9 +15,9 @@ type Props = { vatRate: number; onSelect: (vatRate: number) => void };
 export function VatRateField({ vatRate, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isCommonRate = COMMON_RATES.includes(vatRate);
+  const isCommonRate = COMMON_VAT_RATES.includes(vatRate);
   const options: ChipOption<VatChoice>[] = [
-    ...COMMON_RATES.map(rate => ({ value: rate, label: formatVatRate(rate) })),
+    ...COMMON_VAT_RATES.map(rate => ({ value: rate, label: formatVatRate(rate) })),
     { value: 'other', label: isCommonRate ? t('settings.vat.other') : formatVatRate(vatRate) },
   ];
   return (

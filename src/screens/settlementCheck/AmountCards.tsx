@@ -7,15 +7,11 @@ import { HelpButton } from '../../components/HelpButton';
 import type { SettlementComparison } from '../../utils/fees/settlementCheck/settlementComparison';
 import { listAmountSections } from '../../utils/sharing/settlementCheckAmounts';
 
-/** A slider changes only some of the rows. */
+/** A slider changes only some of the rows, and React Compiler caches a `map` only as a whole. */
 const MemoizedAmountRow = memo(AmountRow);
 
 /** The client's costs in each scenario and, with an offer, the net results. */
-export const AmountCards = memo(function AmountCardsContent({
-  comparison,
-}: {
-  comparison: SettlementComparison;
-}): ReactElement {
+export function AmountCards({ comparison }: { comparison: SettlementComparison }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -32,4 +28,4 @@ export const AmountCards = memo(function AmountCardsContent({
       ))}
     </>
   );
-});
+}

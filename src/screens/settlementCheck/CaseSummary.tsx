@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalculationOptions } from '../../utils/fees/inputSchemas';
 import type { CivilForm } from '../../utils/forms/civil/civilForm';
@@ -9,10 +9,7 @@ import { EntryCard } from './EntryCard';
 type Props = { form: CivilForm; options: CalculationOptions };
 
 /** The case of the draft. It parses the civil form itself, so that a slider does not render it again. */
-export const CaseSummary = memo(function CaseSummaryContent({
-  form,
-  options,
-}: Props): ReactElement | null {
+export function CaseSummary({ form, options }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { calculation } = civilFormDefinition.parseForm(form, options);
   return (
@@ -25,4 +22,4 @@ export const CaseSummary = memo(function CaseSummaryContent({
       />
     )
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -10,14 +10,12 @@ import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { SPACING } from '../../context/theme/tokens';
 import type { Calculator } from '../../context/useCalculator';
-import type { CivilForm } from '../../utils/forms/civil/civilForm';
+import { type CivilForm, CLIENT_ROLES } from '../../utils/forms/civil/civilForm';
 import { findFieldValue, formatFieldText } from '../../utils/forms/fieldText';
 import { type FieldError, selectErrors } from '../../utils/forms/formResult';
 import { findQuotaPercent } from '../../utils/forms/settlementCheck/ownCostQuota';
 import { formatPercent } from '../../utils/money/formatting';
 import { PercentSlider } from './PercentSlider';
-
-const CLIENT_ROLES = ['plaintiff', 'defendant'] as const;
 
 /** The longest text that a field of half the card's width shows in full. */
 const MAXIMUM_VISIBLE_LENGTH = 10;
@@ -28,9 +26,7 @@ function isLongAmount(text: string): boolean {
 
 type UpdateForm = Calculator<'settlementCheck'>['updateForm'];
 
-// Each group of fields is memoized, so that dragging a slider renders no other field.
-
-const CaseFields = memo(function CaseFieldsContent(props: {
+function CaseFields(props: {
   civil: CivilForm;
   offer: string;
   valueError?: FieldError;
@@ -75,9 +71,9 @@ const CaseFields = memo(function CaseFieldsContent(props: {
       </FieldPair>
     </View>
   );
-});
+}
 
-const WinProbabilityField = memo(function WinProbabilityFieldContent(props: {
+function WinProbabilityField(props: {
   text: string;
   error?: FieldError;
   updateForm: UpdateForm;
@@ -93,9 +89,9 @@ const WinProbabilityField = memo(function WinProbabilityFieldContent(props: {
       onChangeText={winProbability => props.updateForm({ winProbability })}
     />
   );
-});
+}
 
-const CostRuleFields = memo(function CostRuleFieldsContent(props: {
+function CostRuleFields(props: {
   quotaText: string;
   isEachBearingOwnCosts: boolean;
   error?: FieldError;
@@ -129,7 +125,7 @@ const CostRuleFields = memo(function CostRuleFieldsContent(props: {
       />
     </RowGroup>
   );
-});
+}
 
 /** The common inputs of a settlement check. */
 export function CheckFields({

@@ -4,8 +4,10 @@ import { Card } from '../../components/Card';
 import { Disclosure } from '../../components/Disclosure';
 import { LinkRow } from '../../components/LinkRow';
 import { NumberField } from '../../components/NumberField';
-import { type Calculator, useDefaultLawVersion } from '../../context/useCalculator';
-import { getLawVersionLabel } from '../../utils/sharing/reportLabels';
+import { type Calculator } from '../../context/useCalculator';
+import { useDefaultLawVersion } from '../../context/useDefaultLawVersion';
+import { countSetAnswers } from '../../utils/forms/formResult';
+import { getLawVersionLabel } from '../../utils/sharing/lawLabels';
 import { LawVersionSheet } from '../calculator/LawVersionSheet';
 
 /** The rare inputs of a settlement check. */
@@ -19,9 +21,7 @@ export function MoreFields({
   const [isChoosingLaw, setIsChoosingLaw] = useState(false);
   const { form, errors, updateForm } = calculator;
   const { lawVersion } = calculator.options;
-  const setCount = [form.claim.trim() !== '', lawVersion !== defaultLawVersion].filter(
-    Boolean,
-  ).length;
+  const setCount = countSetAnswers([form.claim.trim(), lawVersion !== defaultLawVersion]);
   return (
     <>
       <Card>

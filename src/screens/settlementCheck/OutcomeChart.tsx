@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '../../context/theme/theme';
-import { FONTS, SIZES, TYPOGRAPHY } from '../../context/theme/tokens';
+import { CHART_SIZES, FONTS, SIZES, TYPOGRAPHY } from '../../context/theme/tokens';
 import type { SettlementComparison } from '../../utils/fees/settlementCheck/settlementComparison';
 import { formatCompactCents, formatPercent } from '../../utils/money/formatting';
 import { describeChart } from '../../utils/sharing/settlementCheckVerdict';
 import { layOutChart } from './chartLayout';
 
-const LINE_WIDTH = 2.5;
-const MARKER_RADIUS = 5.5;
 /** A larger label would cover more than half of the plot at 320 dp. */
 const MAXIMUM_LABEL_SCALE = 1.3;
 
-// A slider moves only some of the shapes.
+// A slider moves only some of the shapes, and React Compiler does not compile the library.
 const Area = memo(Rect);
 const Label = memo(SvgText);
 const MemoizedLine = memo(Line);
@@ -35,7 +33,7 @@ export function OutcomeChart({ comparison, winProbabilityPercent }: Props): Reac
   const line = {
     x1: plot.left,
     x2: plot.right,
-    strokeWidth: LINE_WIDTH,
+    strokeWidth: CHART_SIZES.lineWidth,
     strokeLinecap: 'round',
   } as const;
   return (
@@ -68,7 +66,7 @@ export function OutcomeChart({ comparison, winProbabilityPercent }: Props): Reac
           <Circle
             cx={marker.x}
             cy={marker.y}
-            r={MARKER_RADIUS}
+            r={CHART_SIZES.markerRadius}
             fill={colors.primary}
             stroke={colors.surface}
             strokeWidth={SIZES.focusBorder}

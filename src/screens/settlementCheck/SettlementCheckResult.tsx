@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
 import type { CalculationOf } from '../../utils/fees/calculation';
 import { compareSettlement } from '../../utils/fees/settlementCheck/compareSettlement';
-import { describeAppliedLaws } from '../../utils/sharing/reportLabels';
+import { describeAppliedLaws } from '../../utils/sharing/lawLabels';
 import { listCaseEntries, listCheckEntries } from '../../utils/sharing/settlementCheckEntries';
 import { ComparisonDetails } from './ComparisonDetails';
 import { EntryCard } from './EntryCard';

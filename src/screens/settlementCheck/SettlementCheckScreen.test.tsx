@@ -1,14 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createDraftItems } from '../../../test/draftItems';
-import {
-  fill,
-  getField,
-  matchName,
-  openTab,
-  press,
-  renderApp,
-  restartApp,
-} from '../../../test/renderApp';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { getField, getHeadline, queryButton } from '../../../test/screenQueries';
+import { fillField, openTab, pressControl } from '../../../test/userActions';
 
 // Expected amounts: test/cases/settlement-check.json.
 
@@ -21,12 +15,10 @@ const APPEAL_CASE = {
   ],
 };
 
-const getHeadline = () => screen.getByTestId('result-headline');
-
 async function openCheck(options: Parameters<typeof renderApp>[0] = {}) {
   const services = await renderApp({ account: 'pro', ...options });
   await openTab('Civil');
-  await press('Vergleichsrechner');
+  await pressControl('Vergleichsrechner');
   return services;
 }
 
@@ -37,18 +29,18 @@ function openChoice() {
 /** 10,000 € at 50 %, each side bearing its own costs. */
 async function enterCheck(offer: string) {
   const services = await openCheck();
-  await fill('Streitwert', '10000');
-  await press('Kosten gegeneinander aufgehoben', 'switch');
-  await fill('Angebot', offer);
+  await fillField('Streitwert', '10000');
+  await pressControl('Kosten gegeneinander aufgehoben', 'switch');
+  await fillField('Angebot', offer);
   return services;
 }
 
 async function reopenChoiceAfterEditing() {
   await openChoice();
-  await press('Aktuellen Fall übernehmen');
-  await fill('Angebot', '7000');
-  await press('Zurück');
-  await press('Vergleichsrechner');
+  await pressControl('Aktuellen Fall übernehmen');
+  await fillField('Angebot', '7000');
+  await pressControl('Zurück');
+  await pressControl('Vergleichsrechner');
 }
 
 test('shows a dash and asks for the value at first', async () => {
@@ -57,18 +49,26 @@ test('shows a dash and asks for the value at first', async () => {
   expect(screen.getByText('Bitte geben Sie den Streitwert ein.')).toBeOnTheScreen();
 });
 
-test('labels the verdict as costs only and asks for the offer', async () => {
+test('labels the verdict as costs only without an offer', async () => {
   await enterCheck('');
   expect(
     screen.getByLabelText('Nur die Kosten, für die Klägerseite, Urteil günstiger'),
   ).toBeOnTheScreen();
+});
+
+test('asks for a missing offer', async () => {
+  await enterCheck('');
   expect(screen.getByText('Bitte ergänzen Sie das Angebot.')).toBeOnTheScreen();
 });
 
-test('shows the net result and the break-even offer once there is an offer', async () => {
+test('shows the net result once there is an offer', async () => {
   await enterCheck('7000');
   expect(getHeadline()).toHaveTextContent('Vergleich günstiger');
   expect(screen.getByLabelText('Vergleich, 4.119,12 €, Kosten 2.880,88 €')).toBeOnTheScreen();
+});
+
+test('shows the break-even offer once there is an offer', async () => {
+  await enterCheck('7000');
   expect(screen.getByText('Vergleich lohnt sich ab 5.492,88 €.')).toBeOnTheScreen();
 });
 
@@ -86,14 +86,14 @@ test('shows a tie at the break-even offer', async () => {
 
 test('gives a defendant the most that is worth paying', async () => {
   await enterCheck('4000');
-  await press('Beklagter', 'radio');
+  await pressControl('Beklagter', 'radio');
   expect(screen.getByText('Vergleich lohnt sich bis 4.507,12 €.')).toBeOnTheScreen();
 });
 
 test('weighs a claim that differs from the value', async () => {
   await enterCheck('7000');
-  await press('Weitere Angaben');
-  await fill('Forderung', '20000');
+  await pressControl('Weitere Angaben');
+  await fillField('Forderung', '20000');
   expect(screen.getByLabelText('Erwartete Zahlung, 10.000,00 €')).toBeOnTheScreen();
 });
 
@@ -106,8 +106,8 @@ test('follows the slider for the chance of winning', async () => {
 
 test('applies the quota slider to the share of a defendant', async () => {
   await openCheck();
-  await fill('Streitwert', '10000');
-  await press('Beklagter', 'radio');
+  await fillField('Streitwert', '10000');
+  await pressControl('Beklagter', 'radio');
   fireEvent(screen.getByLabelText('Schieberegler für Eigene Kostenquote'), 'valueChange', 10);
   expect(screen.getByLabelText('Bei Vergleich, 576,18 €')).toBeOnTheScreen();
 });
@@ -121,7 +121,7 @@ test('describes the chart in words', async () => {
 
 test('rejects a chance of winning above 100 %', async () => {
   await enterCheck('7000');
-  await fill('Erfolgsaussicht', '120');
+  await fillField('Erfolgsaussicht', '120');
   expect(screen.getByRole('alert')).toHaveTextContent('Mehr als 100 % sind nicht möglich.');
   expect(getHeadline()).toHaveTextContent('–');
 });
@@ -129,18 +129,18 @@ test('rejects a chance of winning above 100 %', async () => {
 test('keeps the entries across a restart', async () => {
   await restartApp(await enterCheck('7000'));
   await openTab('Civil');
-  await press('Vergleichsrechner');
+  await pressControl('Vergleichsrechner');
   expect(getField('Angebot')).toHaveDisplayValue('7.000');
 });
 
 test('shows a saved check with its result and its inputs as text', async () => {
   await enterCheck('7000');
-  await press('Speichern');
-  await fill('Titel oder Aktenzeichen', 'Angebot im Termin');
-  await press('Speichern');
-  await press('Zurück');
+  await pressControl('Speichern');
+  await fillField('Titel oder Aktenzeichen', 'Angebot im Termin');
+  await pressControl('Speichern');
+  await pressControl('Zurück');
   await openTab('Saved');
-  await press('Angebot im Termin');
+  await pressControl('Angebot im Termin');
   expect(getHeadline()).toHaveTextContent('Vergleich günstiger');
   expect(screen.getByLabelText('Angebot, 7.000,00 €')).toBeOnTheScreen();
 });
@@ -153,7 +153,7 @@ test('does not open without PRO', async () => {
 describe('from a civil case', () => {
   test('lists the instances of the case', async () => {
     await openChoice();
-    await press('Aktuellen Fall übernehmen');
+    await pressControl('Aktuellen Fall übernehmen');
     expect(
       screen.getByLabelText('Berufung, Urteil oder Vergleich · Wert 10.000 € · 1 Termin'),
     ).toBeOnTheScreen();
@@ -161,21 +161,19 @@ describe('from a civil case', () => {
 
   test('names a conflict between a new value and the case', async () => {
     await openChoice();
-    await press('Aktuellen Fall übernehmen');
-    await fill('Streitwert', '5000');
+    await pressControl('Aktuellen Fall übernehmen');
+    await fillField('Streitwert', '5000');
     expect(screen.getByRole('alert')).toHaveTextContent(/Der zugesprochene Wert darf/);
   });
 
   test('does not offer to continue without a draft', async () => {
     await openChoice();
-    expect(
-      screen.queryByRole('button', { name: matchName('Letzte Prüfung fortsetzen') }),
-    ).toBeNull();
+    expect(queryButton('Letzte Prüfung fortsetzen')).toBeNull();
   });
 
   test('continues the existing draft', async () => {
     await reopenChoiceAfterEditing();
-    await press('Letzte Prüfung fortsetzen');
+    await pressControl('Letzte Prüfung fortsetzen');
     expect(getField('Angebot')).toHaveDisplayValue('7.000');
   });
 
@@ -183,9 +181,9 @@ describe('from a civil case', () => {
     '"%s" replaces unsaved entries only after asking',
     async action => {
       await reopenChoiceAfterEditing();
-      await press(action);
+      await pressControl(action);
       expect(screen.queryByLabelText('Angebot')).toBeNull();
-      await press('Ersetzen');
+      await pressControl('Ersetzen');
       expect(getField('Angebot')).toHaveDisplayValue('');
     },
   );

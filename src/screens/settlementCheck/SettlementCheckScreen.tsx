@@ -8,6 +8,7 @@ import { useIsCramped } from '../../components/useIsCramped';
 import { useHasPro } from '../../context/storeHooks';
 import { type Calculator, useCalculator } from '../../context/useCalculator';
 import { compareSettlement } from '../../utils/fees/settlementCheck/compareSettlement';
+import { describeError } from '../../utils/forms/errorText';
 import { type FieldError, type FieldErrors, selectErrors } from '../../utils/forms/formResult';
 import { CalculatorMenu } from '../calculator/CalculatorMenu';
 import { DraftNotices } from '../calculator/DraftNotices';
@@ -71,10 +72,7 @@ export function SettlementCheckScreen(): ReactElement {
         <Notice
           tone="error"
           title={t('settlementCheck.case.problem')}
-          message={[
-            t(`errors.${caseError.code}`, { replace: caseError.params }),
-            t('settlementCheck.case.problemRemedy'),
-          ].join(' ')}
+          message={[describeError(caseError, t), t('settlementCheck.case.problemRemedy')].join(' ')}
         />
       )}
       {calculation && comparison && (

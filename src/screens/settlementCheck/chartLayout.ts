@@ -1,9 +1,7 @@
+import { CHART_SIZES } from '../../context/theme/tokens';
 import type { SettlementComparison } from '../../utils/fees/settlementCheck/settlementComparison';
 
-const PLOT_HEIGHT = 112;
-/** Keeps labels and the chart's edge clear of the marker. */
-const MARKER_CLEARANCE = 7;
-
+const { plotHeight, markerClearance } = CHART_SIZES;
 // Upper bounds for the labels of both languages, as multiples of the font size.
 const LINE_LABEL_WIDTH_EM = 6;
 const ZERO_LABEL_WIDTH_EM = 2.2;
@@ -46,7 +44,7 @@ function layOutTicks(
   { left, right, bottom }: ChartLayout['plot'],
   fontSize: number,
 ): ChartLayout['ticks'] {
-  const y = bottom + 2 * fontSize + 2 * MARKER_CLEARANCE;
+  const y = bottom + 2 * fontSize + 2 * markerClearance;
   const startTick = { percent: 0, x: left, y, textAnchor: 'start' } as const;
   const endTick = { percent: 100, x: right, y, textAnchor: 'end' } as const;
   if (breakEven.status !== 'withinRange') {
@@ -72,12 +70,12 @@ export function layOutChart(
   { width, fontSize }: { width: number; fontSize: number },
 ): ChartLayout {
   const { lostCents, wonCents, judgmentCents, settlementCents } = comparison.chart;
-  const top = fontSize + MARKER_CLEARANCE;
+  const top = fontSize + markerClearance;
   const plot = {
-    left: MARKER_CLEARANCE,
-    right: width - MARKER_CLEARANCE - ZERO_LABEL_WIDTH_EM * fontSize,
+    left: markerClearance,
+    right: width - markerClearance - ZERO_LABEL_WIDTH_EM * fontSize,
     top,
-    bottom: top + PLOT_HEIGHT,
+    bottom: top + plotHeight,
   };
   const maximumCents = Math.max(lostCents, wonCents, settlementCents, 0);
   const rangeCents = maximumCents - Math.min(lostCents, wonCents, settlementCents, 0);
@@ -87,31 +85,29 @@ export function layOutChart(
   }
 
   function getY(cents: number): number {
-    return top + PLOT_HEIGHT * (rangeCents === 0 ? 0.5 : (maximumCents - cents) / rangeCents);
+    return top + plotHeight * (rangeCents === 0 ? 0.5 : (maximumCents - cents) / rangeCents);
   }
 
   const isLabelledLeft =
     Math.abs(lostCents - settlementCents) >= Math.abs(wonCents - settlementCents);
   const labelledCents = isLabelledLeft ? lostCents : wonCents;
-  const labelDistance = MARKER_CLEARANCE + fontSize / 2;
+  const labelDistance = markerClearance + fontSize / 2;
   const outwardOffset = labelledCents > settlementCents ? -labelDistance : labelDistance;
   const judgmentLabelMiddle = getY(labelledCents) + outwardOffset;
   const settlementLabelMiddle = getY(settlementCents) - outwardOffset;
   const baselineOffset = BASELINE_OFFSET_EM * fontSize;
   const labelEnd = isLabelledLeft
-    ? ({ x: plot.left + MARKER_CLEARANCE, textAnchor: 'start' } as const)
-    : ({ x: plot.right - MARKER_CLEARANCE, textAnchor: 'end' } as const);
+    ? ({ x: plot.left + markerClearance, textAnchor: 'start' } as const)
+    : ({ x: plot.right - markerClearance, textAnchor: 'end' } as const);
 
   const zeroY = getY(0);
-  const doesZeroLineMeetLabel = [judgmentLabelMiddle, settlementLabelMiddle].some(
+  const hasZeroLineOverlap = [judgmentLabelMiddle, settlementLabelMiddle].some(
     middle => Math.abs(middle - zeroY) < labelDistance - 1,
   );
-  const zeroLineInset = doesZeroLineMeetLabel
-    ? MARKER_CLEARANCE + LINE_LABEL_WIDTH_EM * fontSize
-    : 0;
+  const zeroLineInset = hasZeroLineOverlap ? markerClearance + LINE_LABEL_WIDTH_EM * fontSize : 0;
 
   return {
-    height: plot.bottom + 2 * fontSize + 2 * MARKER_CLEARANCE + baselineOffset,
+    height: plot.bottom + 2 * fontSize + 2 * markerClearance + baselineOffset,
     plot,
     lostY: getY(lostCents),
     wonY: getY(wonCents),

@@ -7,6 +7,7 @@ import { NumberField } from '../../components/NumberField';
 import { RowGroup } from '../../components/RowGroup';
 import { SIZES, SPACING } from '../../context/theme/tokens';
 import { MAXIMUM_CLAIM_COUNT } from '../../utils/fees/disputeValue/disputeValueInput';
+import { removeEntry } from '../../utils/forms/listEdits';
 import { INITIAL_VALUE_HELPER_FORM } from '../../utils/forms/valueHelper/valueHelperForm';
 import type { MatterFieldProps } from './matterFieldProps';
 
@@ -22,7 +23,7 @@ export function SeveralClaimsFields({ form, errors, updateForm }: MatterFieldPro
   }
 
   function removeClaim(removedIndex: number): void {
-    updateForm({ claims: claims.filter((_text, index) => index !== removedIndex) });
+    updateForm({ claims: removeEntry(claims, removedIndex) });
   }
 
   return (

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { fill, getField, matchName, openTab, press, renderApp } from '../../../test/renderApp';
-
-const getTotal = () => screen.getByTestId('total-amount');
+import { renderApp } from '../../../test/renderApp';
+import { getButton, getField, getTotal } from '../../../test/screenQueries';
+import { fillField, openTab, pressControl } from '../../../test/userActions';
 
 async function openMatter(matterLabel: string) {
   await renderApp();
-  await press('Ermitteln');
-  await press(matterLabel, 'radio');
+  await pressControl('Ermitteln');
+  await pressControl(matterLabel, 'radio');
 }
 
 test.each([
@@ -17,32 +17,32 @@ test.each([
   ['Wiederkehrende Leistungen', 'Betrag im Monat', '§ 48 Abs. 1 GKG, § 9 ZPO, 33.600,00 €'],
 ])('%s with 800 € as "%s" shows %s', async (matterLabel, fieldLabel, expectedText) => {
   await openMatter(matterLabel);
-  await fill(fieldLabel, '800');
+  await fillField(fieldLabel, '800');
   expect(screen.getByLabelText(`Streitwert, ${expectedText}`)).toBeOnTheScreen();
 });
 
 test('a shorter disputed period lowers the number of months', async () => {
   await openMatter('Räumung');
-  await fill('Nettomiete im Monat', '800');
-  await fill('Streitige Monate', '5');
+  await fillField('Nettomiete im Monat', '800');
+  await fillField('Streitige Monate', '5');
   expect(screen.getByLabelText('Monatsbeträge, 5 × 800,00 €, 4.000,00 €')).toBeOnTheScreen();
 });
 
 test('says that arrears do not count in employment law', async () => {
   await openMatter('Wiederkehrende Leistungen');
-  await press('Arbeitsrecht', 'radio');
-  await fill('Betrag im Monat', '100');
-  await fill('Rückstand bei Klageeinreichung', '300');
+  await pressControl('Arbeitsrecht', 'radio');
+  await fillField('Betrag im Monat', '100');
+  await fillField('Rückstand bei Klageeinreichung', '300');
   expect(screen.getByText('300,00 € zählen nicht')).toBeOnTheScreen();
 });
 
 describe('several claims', () => {
   beforeEach(async () => {
     await openMatter('Mehrere Ansprüche');
-    await press('Anspruch hinzufügen');
-    await fill('Anspruch 1', '1000');
-    await fill('Anspruch 2', '200');
-    await fill('Anspruch 3', '30');
+    await pressControl('Anspruch hinzufügen');
+    await fillField('Anspruch 1', '1000');
+    await fillField('Anspruch 2', '200');
+    await fillField('Anspruch 3', '30');
   });
 
   test('are added', () => {
@@ -50,67 +50,67 @@ describe('several claims', () => {
   });
 
   test('can be removed', async () => {
-    await press('Anspruch 2 entfernen');
+    await pressControl('Anspruch 2 entfernen');
     expect(getTotal()).toHaveTextContent('1.030,00 €');
   });
 });
 
 test('only the higher of claim and counterclaim counts on the same subject', async () => {
   await openMatter('Widerklage');
-  await fill('Wert der Klage', '3000');
-  await fill('Wert der Widerklage', '5000');
-  await press('Derselbe Gegenstand', 'switch');
+  await fillField('Wert der Klage', '3000');
+  await fillField('Wert der Widerklage', '5000');
+  await pressControl('Derselbe Gegenstand', 'switch');
   expect(getTotal()).toHaveTextContent('5.000,00 €');
 });
 
 test('names the statutory cap when it applies', async () => {
   await openMatter('Räumung');
-  await fill('Nettomiete im Monat', '3.000.000');
+  await fillField('Nettomiete im Monat', '3.000.000');
   expect(screen.getByText(/begrenzt den Wert auf 30/)).toBeOnTheScreen();
 });
 
 test('an invalid figure cannot be applied', async () => {
   await openMatter('Räumung');
-  await fill('Nettomiete im Monat', '0');
-  expect(screen.getByRole('button', { name: matchName('Übernehmen') })).toBeDisabled();
+  await fillField('Nettomiete im Monat', '0');
+  expect(getButton('Übernehmen')).toBeDisabled();
 });
 
 test('applying returns to the Simple calculator with the value', async () => {
   await openMatter('Räumung');
-  await fill('Nettomiete im Monat', '850,55');
-  await press('Übernehmen');
+  await fillField('Nettomiete im Monat', '850,55');
+  await pressControl('Übernehmen');
   expect(getField('Gegenstandswert')).toHaveDisplayValue('10.206,60');
 });
 
 test('applying returns to the Civil calculator with the value', async () => {
   await renderApp();
   await openTab('Civil');
-  await press('Ermitteln');
-  await fill('Nettomiete im Monat', '800');
-  await press('Übernehmen');
+  await pressControl('Ermitteln');
+  await fillField('Nettomiete im Monat', '800');
+  await pressControl('Übernehmen');
   expect(getField('Streitwert')).toHaveDisplayValue('9.600');
 });
 
 test('going back without entries asks nothing', async () => {
   await openMatter('Räumung');
-  await press('Zurück');
+  await pressControl('Zurück');
   expect(getField('Gegenstandswert')).toBeOnTheScreen();
 });
 
 describe('going back with entries', () => {
   beforeEach(async () => {
     await openMatter('Räumung');
-    await fill('Nettomiete im Monat', '800');
-    await press('Zurück');
+    await fillField('Nettomiete im Monat', '800');
+    await pressControl('Zurück');
   });
 
   test('keeps them if the user cancels', async () => {
-    await press('Abbrechen');
+    await pressControl('Abbrechen');
     expect(getField('Nettomiete im Monat')).toHaveDisplayValue('800');
   });
 
   test('leaves the calculator unchanged if the user discards them', async () => {
-    await press('Eingaben verwerfen');
+    await pressControl('Eingaben verwerfen');
     expect(getField('Gegenstandswert')).toHaveDisplayValue('');
   });
 });

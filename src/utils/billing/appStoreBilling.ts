@@ -5,7 +5,12 @@ import {
   type DialogRunner,
   type StoreEntitlement,
 } from './billing';
-import { type PlatformBilling, PRO_PRODUCT_ID, purchaseProduct, toOwnership } from './nativeStore';
+import {
+  type PlatformBilling,
+  PRO_PRODUCT_ID,
+  purchaseProduct,
+  convertToOwnership,
+} from './nativeStore';
 
 /** A zero-price non-consumable (App Review Guideline 3.1.1); its purchase date starts the trial. */
 export const TRIAL_PRODUCT_ID = 'de.streitwerk.app.trial';
@@ -19,7 +24,7 @@ export function createAppStoreBilling(nativeModule: Spec): PlatformBilling {
       ({ productId, state }) => productId === TRIAL_PRODUCT_ID && state !== 'unverified',
     );
     return {
-      ownership: toOwnership(proPurchase, isSynced),
+      ownership: convertToOwnership(proPurchase, isSynced),
       trialStartedAtMs: trialPurchase?.purchasedAtMs ?? null,
     };
   }
@@ -41,7 +46,7 @@ export function createAppStoreBilling(nativeModule: Spec): PlatformBilling {
     if (proPurchase === null) {
       return { status: 'pending' };
     }
-    const ownership = toOwnership(proPurchase, true);
+    const ownership = convertToOwnership(proPurchase, true);
     return { status: 'completed', entitlement: { ownership, trialStartedAtMs: null } };
   }
 

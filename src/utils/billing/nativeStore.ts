@@ -10,13 +10,13 @@ export function hasErrorCode(error: unknown, code: NativeErrorCode): boolean {
   return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
 }
 
-export function toBillingError(error: unknown): BillingError {
+export function convertToBillingError(error: unknown): BillingError {
   const code = (['offline', 'refused'] as const).find(known => hasErrorCode(error, known));
   return new BillingError(code ?? 'failed', String(error));
 }
 
 /** `isQueryComplete` says whether a missing `purchase` proves that the account does not own it. */
-export function toOwnership(
+export function convertToOwnership(
   purchase: NativePurchase | undefined,
   isQueryComplete: boolean,
 ): Ownership {

@@ -12,7 +12,7 @@ import {
   type PlatformBilling,
   PRO_PRODUCT_ID,
   purchaseProduct,
-  toOwnership,
+  convertToOwnership,
 } from './nativeStore';
 
 /** Play has no free one-time product, so the trial start is kept in Block Store under this key. */
@@ -45,10 +45,13 @@ export function createPlayStoreBilling(
 
   /** Offline, Play answers from a cache that can have expired. */
   async function queryOwnership(): Promise<Ownership> {
-    const wasConnected = await connectivity.checkIsConnected();
+    const isConnectedAtStart = await connectivity.checkIsConnected();
     const [proPurchase] = await nativeModule.queryPurchases([PRO_PRODUCT_ID]);
     acknowledgeIfRequired(proPurchase);
-    return toOwnership(proPurchase, wasConnected && (await connectivity.checkIsConnected()));
+    return convertToOwnership(
+      proPurchase,
+      isConnectedAtStart && (await connectivity.checkIsConnected()),
+    );
   }
 
   async function readTrialStartMs(): Promise<number | null> {
@@ -90,7 +93,7 @@ export function createPlayStoreBilling(
         return { state: 'pending' };
       }
       acknowledgeIfRequired(proPurchase);
-      return toOwnership(proPurchase, true);
+      return convertToOwnership(proPurchase, true);
     } catch (error) {
       if (hasErrorCode(error, 'alreadyOwned')) {
         return queryOwnership();

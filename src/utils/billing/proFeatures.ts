@@ -23,6 +23,13 @@ export const PRO_FEATURES = [
 
 export type ProFeature = (typeof PRO_FEATURES)[number];
 
+/** Each value is also the id of a help article. */
+export const PRO_FEATURE_BY_BRANCH = {
+  civil: undefined,
+  labour: 'labourCourt',
+  online: 'onlineProcedure',
+} as const;
+
 export const MAXIMUM_FREE_HEARING_COUNT = 3;
 const OLDEST_FREE_LAW_VERSION: LawVersion = '2021-01-01';
 

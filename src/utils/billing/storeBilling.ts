@@ -3,13 +3,13 @@ import type { Spec } from 'store-billing';
 import type { Clock, Connectivity } from '../device/services';
 import { createAppStoreBilling } from './appStoreBilling';
 import type { Billing, BillingResult } from './billing';
-import { hasErrorCode, PRO_PRODUCT_ID, toBillingError } from './nativeStore';
+import { hasErrorCode, PRO_PRODUCT_ID, convertToBillingError } from './nativeStore';
 import { createPlayStoreBilling } from './playStoreBilling';
 
 type Options = { platform: typeof Platform.OS; clock: Clock; connectivity: Connectivity };
 
 function rethrowAsBillingError(error: unknown): never {
-  throw toBillingError(error);
+  throw convertToBillingError(error);
 }
 
 function recoverFromCancellation(error: unknown): BillingResult {

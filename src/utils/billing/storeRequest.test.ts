@@ -46,7 +46,7 @@ test.each([
   expect(await settleRequest(() => Promise.reject(error))).toBe(expected);
 });
 
-test('leaves no timer behind', async () => {
+test('clears its timer', async () => {
   await runStoreRequest(runDialog => runDialog(async () => 'success'));
   expect(jest.getTimerCount()).toBe(0);
 });

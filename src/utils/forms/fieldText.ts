@@ -54,6 +54,11 @@ export function createOptionalAmountText(cents: number, defaultCents = 0): strin
   return cents === defaultCents ? '' : createAmountText(cents);
 }
 
+/** Empty for 0, which an empty field stands for. */
+export function createOptionalCountText(count = 0): string {
+  return count === 0 ? '' : createFieldText('count', count);
+}
+
 export type StepRange = { kind: 'rate' | 'count'; minimum: number; maximum: number };
 
 /** Moves a count by 1, or a rate to the next multiple of 0.1, within the range. */

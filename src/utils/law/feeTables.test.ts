@@ -5,8 +5,8 @@ import { LAW_VERSIONS } from './lawVersions';
 
 const TABLES = ['rvg', 'gkg', 'legalAid'] as const;
 
-/** In euros: the last printed fee plus the step above 500,000 €, and the last row of § 49 RVG. */
-const FEES_ABOVE_LAST_ROW = {
+/** The last printed fee plus the step above 500,000 €, and the last row of § 49 RVG. */
+const FEES_ABOVE_LAST_ROW_EUROS = {
   '2013-08-01': { rvg: 3363, gkg: 3716, legalAid: 447 },
   '2021-01-01': { rvg: 3704, gkg: 4099, legalAid: 659 },
   '2025-06-01': { rvg: 3927, gkg: 4348, legalAid: 786 },
@@ -15,19 +15,22 @@ const FEES_ABOVE_LAST_ROW = {
 describe.each(LAW_VERSIONS)('law version %s', lawVersion => {
   describe.each(TABLES)('%s table', table => {
     const printedRows = PRINTED_FEE_TABLES[lawVersion][table];
-    const rows = printedRows.map(([bound, fee], index) => ({
-      bound,
-      fee,
-      nextFee: printedRows[index + 1]?.[1] ?? FEES_ABOVE_LAST_ROW[lawVersion][table],
+    const rows = printedRows.map(([boundEuros, feeEuros], index) => ({
+      boundEuros,
+      feeEuros,
+      nextFeeEuros: printedRows[index + 1]?.[1] ?? FEES_ABOVE_LAST_ROW_EUROS[lawVersion][table],
     }));
 
-    test.each(rows)('$bound € has the fee $fee €', ({ bound, fee }) => {
-      expect(getFullFeeCents(table, lawVersion, bound * 100)).toBe(fee * 100);
+    test.each(rows)('$boundEuros € has the fee $feeEuros €', ({ boundEuros, feeEuros }) => {
+      expect(getFullFeeCents(table, lawVersion, boundEuros * 100)).toBe(feeEuros * 100);
     });
 
-    test.each(rows)('one cent above $bound € has the fee $nextFee €', ({ bound, nextFee }) => {
-      expect(getFullFeeCents(table, lawVersion, bound * 100 + 1)).toBe(nextFee * 100);
-    });
+    test.each(rows)(
+      'one cent above $boundEuros € has the fee $nextFeeEuros €',
+      ({ boundEuros, nextFeeEuros }) => {
+        expect(getFullFeeCents(table, lawVersion, boundEuros * 100 + 1)).toBe(nextFeeEuros * 100);
+      },
+    );
 
     test('the minimum fee is 15 €', () => {
       expect(getMinimumFeeCents(table, lawVersion)).toBe(1500);

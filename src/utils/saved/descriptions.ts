@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Calculation } from '../fees/calculation';
 import { formatCompactCents, formatFeeRate } from '../money/formatting';
-import { formatDate } from '../sharing/reportLabels';
+import { formatDate } from '../sharing/lawLabels';
 
 function getKindName(calculation: Calculation, t: TFunction): string {
   const kind = calculation.kind === 'criminal' ? calculation.input.procedureType : calculation.kind;

@@ -7,7 +7,7 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
 /** A record with the keys that searching, sorting and grouping compare. */
 export type SavedEntry = {
   record: SavedCalculation;
-  /** Both spellings of the title from `foldText`. */
+  /** Both spellings of the title from `foldSpellings`. */
   searchText: string;
   /** The total and the value in dispute. */
   amountsCents: number[];
@@ -20,8 +20,11 @@ export type SavedEntry = {
 const COMBINING_MARKS = /[\u0300-\u036F]/g;
 const SORTED_DIGIT_COUNT = 12;
 
-/** Lower case without diacritics: "Müller" is `plain` "muller" and `expanded` "mueller". */
-export function foldText(text: string): { plain: string; expanded: string } {
+/**
+ * Lower case without diacritics: "Müller" is `plain` "muller" and `expanded` "mueller". Unlike
+ * `foldText` of the ranked search, it keeps punctuation and "ue", which file numbers and sorting need.
+ */
+export function foldSpellings(text: string): { plain: string; expanded: string } {
   const decomposed = text.toLowerCase().normalize('NFD').replace(/ß/g, 'ss');
   return {
     plain: decomposed.replace(COMBINING_MARKS, ''),
@@ -57,7 +60,7 @@ function findDisputeValueCents(calculation: Calculation): number | null {
 }
 
 export function createEntry(record: SavedCalculation): SavedEntry {
-  const { plain, expanded } = foldText(record.title);
+  const { plain, expanded } = foldSpellings(record.title);
   const valueCents = findDisputeValueCents(record.calculation);
   const amountsCents = valueCents === null ? [record.totalCents] : [record.totalCents, valueCents];
   return {

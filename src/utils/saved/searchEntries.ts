@@ -1,11 +1,11 @@
 import { parseAmountCents } from '../money/parsing';
-import { foldText, type SavedEntry } from './entries';
+import { foldSpellings, type SavedEntry } from './entries';
 
 type EntryPredicate = (entry: SavedEntry) => boolean;
 
 /** A term matches anywhere in the title, or at the start of an amount. */
 function createTermPredicate(term: string): EntryPredicate {
-  const { plain, expanded } = foldText(term);
+  const { plain, expanded } = foldSpellings(term);
   const amountPrefix = /^\d/.test(term) ? ` ${term.replace(/,[-–]+$/, ',00')}` : null;
   return entry =>
     entry.searchText.includes(plain) ||

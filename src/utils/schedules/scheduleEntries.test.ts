@@ -1,9 +1,7 @@
 import fc from 'fast-check';
-import { readdirSync } from 'node:fs';
-import * as v from 'valibot';
-import { readCaseFile } from '../../../test/cases/caseFiles';
 import { CALCULATION_ARBITRARIES } from '../../../test/fixtures/calculationArbitraries';
-import { calculateReport, type Calculation, calculationSchema } from '../fees/calculation';
+import { listCaseCalculations, listLines } from '../../../test/fixtures/caseLines';
+import type { Calculation } from '../fees/calculation';
 import { listLawVersions } from '../fees/listLawVersions';
 import { LAWS } from '../law/lawData';
 import { LAW_VERSIONS } from '../law/lawVersions';
@@ -68,18 +66,8 @@ describe.each(SCHEDULES)('%s', schedule => {
   });
 });
 
-function listReportLines(calculation: Calculation) {
-  // A settlement check has no lines of its own: it compares civil calculations.
-  if (calculation.kind === 'settlementCheck') {
-    return [];
-  }
-  return calculateReport(calculation).stages.flatMap(stage =>
-    stage.invoices.flatMap(invoice => invoice.lines),
-  );
-}
-
 function listLinesWithoutEntry(calculation: Calculation) {
-  return listReportLines(calculation).filter(
+  return listLines(calculation).filter(
     ({ schedule, code }) =>
       schedule !== null &&
       code !== '' &&
@@ -87,18 +75,10 @@ function listLinesWithoutEntry(calculation: Calculation) {
   );
 }
 
-const CASE_DIRECTORY = `${__dirname}/../../../test/cases`;
-
-test.each(readdirSync(CASE_DIRECTORY).filter(fileName => fileName.endsWith('.json')))(
-  'every code that the cases of %s produce has an entry',
-  fileName => {
-    const calculations = readCaseFile(`${CASE_DIRECTORY}/${fileName}`).map(({ rawCase }) => {
-      const { kind, lawVersion, vatRate, input } = rawCase as Record<string, unknown>;
-      return v.parse(calculationSchema, { kind, lawVersion, vatRate, input });
-    });
-    expect(calculations.flatMap(listLinesWithoutEntry)).toEqual([]);
-  },
-);
+test('every code that the cases produce has an entry', () => {
+  const calculations = listCaseCalculations().map(({ calculation }) => calculation);
+  expect(calculations.flatMap(listLinesWithoutEntry)).toEqual([]);
+});
 
 test.each(Object.entries<fc.Arbitrary<Calculation>>(CALCULATION_ARBITRARIES))(
   'every code that a random %s calculation produces has an entry',

@@ -1,4 +1,5 @@
-import { HELP_IDS_BY_TOPIC, type HelpId } from '../help/helpIds';
+import type { HelpId } from '../help/helpIds';
+import { HELP_IDS } from '../help/helpTopics';
 
 /** What a schedule entry says, in German. One text serves every law version. */
 export type ScheduleText = {
@@ -20,7 +21,5 @@ export type ScheduleText = {
 
 /** Narrows `helpId`, which TypeScript widens to string in JSON. */
 export function findHelpId(text: ScheduleText): HelpId | undefined {
-  return Object.values(HELP_IDS_BY_TOPIC)
-    .flat()
-    .find(helpId => helpId === text.helpId);
+  return HELP_IDS.find(helpId => helpId === text.helpId);
 }

@@ -3,7 +3,7 @@ import { type Calculation, type CalculationOf, calculateReport } from '../fees/c
 import { formatCivilCalculation } from './civilText';
 import { formatCriminalCalculation } from './criminalText';
 import { formatCustomInvoice } from './customInvoiceText';
-import { describeAppliedLaws } from './reportLabels';
+import { describeAppliedLaws } from './lawLabels';
 import { formatAmountLine, formatReport, type Paragraph } from './reportText';
 import { formatSettlementCheck } from './settlementCheckText';
 

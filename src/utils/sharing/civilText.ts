@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { PRO_FEATURE_BY_BRANCH } from '../billing/proFeatures';
 import { calculateCivilCosts } from '../fees/civil/calculateCivilCosts';
 import type {
   CivilCalculation,
@@ -17,13 +18,11 @@ import type { Side } from '../fees/invoice/invoice';
 import { formatCents } from '../money/formatting';
 import { getRoleName } from './allocationLabels';
 import { formatAllocation } from './allocationText';
-import { getStageName } from './reportLabels';
+import { getInstanceName } from './reportLabels';
 import { formatAmountLine, formatReport, type Paragraph } from './reportText';
 
 /** False for a fact that does not apply. */
 type Fact = string | false;
-
-const BRANCH_FEATURES = { labour: 'labourCourt', online: 'onlineProcedure' } as const;
 
 /** One line, or none if no fact applies. */
 function formatFacts(subject: string, facts: Fact[]): string[] {
@@ -73,10 +72,10 @@ function formatPaymentOrder(
 }
 
 function formatInstance(input: CivilInput, instance: InstanceInput, t: TFunction): string[] {
-  const { level, isRemitted, ending } = instance;
+  const { level, ending } = instance;
   const hearingCount = getHeldHearingCount(instance);
   const extraValueCents = getExtraValueCents(instance);
-  return formatFacts(getStageName({ type: level, isRemitted }, t), [
+  return formatFacts(getInstanceName(instance, t), [
     t(`report.ending.${ending}`),
     isEndedBeforeGrounds(instance) && t('allocation.fact.beforeGrounds'),
     ending === 'default' &&
@@ -104,7 +103,7 @@ function formatCaseFacts(input: CivilInput, t: TFunction): Paragraph {
   return [
     formatAmountLine(t('common.disputeValue'), input.disputeValueCents),
     ...formatFacts(t('allocation.fact.procedure'), [
-      courtBranch !== 'civil' && t(`pro.feature.${BRANCH_FEATURES[courtBranch]}`),
+      courtBranch !== 'civil' && t(`pro.feature.${PRO_FEATURE_BY_BRANCH[courtBranch]}`),
     ]),
     ...formatParty(input, 'own', t),
     ...formatParty(input, 'opponent', t),

@@ -44,12 +44,12 @@ export function describeComparison(
   const { procedureType, isAppointed, stages } = calculation.input;
   const totals = compareCriminalTotals(calculation.input, calculation);
   // Private counsel is not asked for long days.
-  const lacksLongDays =
+  const shouldMentionLongDays =
     procedureType === 'criminal' && !isAppointed && stages.some(stage => stage.hearingDayCount > 0);
   const sentences = [
     t('criminal.comparison.basis'),
     stages.some(stage => stage.hasDisposalFee) && t('criminal.comparison.disposalFee'),
-    lacksLongDays && t('criminal.comparison.longDays'),
+    shouldMentionLongDays && t('criminal.comparison.longDays'),
   ];
   return {
     figures: COMPARED_TOTALS.map(key => ({

@@ -7,7 +7,7 @@ import { findVvTitle } from '../schedules/vvTexts';
 /** A cost line in words. `reference` is empty for a line without a number. */
 type LineDescription = { reference: string; label: string; detail: string | null };
 
-type BasisOf<Kind extends LineBasis['kind']> = Extract<LineBasis, { kind: Kind }>;
+export type BasisOf<Kind extends LineBasis['kind']> = Extract<LineBasis, { kind: Kind }>;
 
 export function joinParts(parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -35,6 +35,12 @@ export function describeQuantity(
     quantity: formatNumber(quantity),
   });
   return `${quantityText} × ${formatCents(unitCents)}`;
+}
+
+export function describeSameAs(basis: BasisOf<'sameAs'>, t: TFunction): string {
+  return t(basis.isMidpoint ? 'report.detail.sameAsMidpoint' : 'report.detail.sameAs', {
+    code: basis.sourceCode,
+  });
 }
 
 function describeRange(basis: BasisOf<'range'>, t: TFunction): string {
@@ -80,9 +86,7 @@ function describeBasis({ basis, amountCents }: CostLine, t: TFunction): string |
         ? t('report.fixedAmount')
         : describeQuantity(basis, t);
     case 'sameAs':
-      return t(basis.isMidpoint ? 'report.detail.sameAsMidpoint' : 'report.detail.sameAs', {
-        code: basis.sourceCode,
-      });
+      return describeSameAs(basis, t);
     case 'percentage':
       return amountCents === basis.maximumCents
         ? t('report.detail.cappedPercentage', {

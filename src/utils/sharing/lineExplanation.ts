@@ -1,16 +1,19 @@
 import type { TFunction } from 'i18next';
-import type { CostLine, LineBasis, LineType, RatedValue } from '../fees/invoice/costLine';
+import type { CostLine, LineType, RatedValue } from '../fees/invoice/costLine';
 import { calculateFeeCents } from '../fees/invoice/feeLines';
 import { findValueBracket } from '../law/feeTables';
 import { applyRate, multiplyCents } from '../money/arithmetic';
 import { formatCents, formatNumber, formatPercent, formatRate } from '../money/formatting';
-import { describeRatedValue, describeQuantity } from './lineDescription';
-import { describeLawVersion } from './reportLabels';
+import { describeLawVersion } from './lawLabels';
+import {
+  type BasisOf,
+  describeQuantity,
+  describeRatedValue,
+  describeSameAs,
+} from './lineDescription';
 
 /** One step of how a line's amount was computed. */
 export type ExplanationStep = { label: string; value: string; description?: string };
-
-type BasisOf<Kind extends LineBasis['kind']> = Extract<LineBasis, { kind: Kind }>;
 
 function createStep(label: string, cents: number, description?: string): ExplanationStep {
   return { label, value: formatCents(cents), description };
@@ -173,14 +176,7 @@ export function explainLine(line: CostLine, t: TFunction): ExplanationStep[] {
     case 'quantity':
       return [createStep(describeQuantity(basis, t), amountCents)];
     case 'sameAs':
-      return [
-        createStep(
-          t(basis.isMidpoint ? 'report.detail.sameAsMidpoint' : 'report.detail.sameAs', {
-            code: basis.sourceCode,
-          }),
-          amountCents,
-        ),
-      ];
+      return [createStep(describeSameAs(basis, t), amountCents)];
     case 'percentage':
       return explainPercentage(line, basis, t);
     case 'entered':

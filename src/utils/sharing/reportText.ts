@@ -4,14 +4,9 @@ import type { CostLine } from '../fees/invoice/costLine';
 import type { CostReport, Stage } from '../fees/invoice/costReport';
 import type { Invoice } from '../fees/invoice/invoice';
 import { formatCents } from '../money/formatting';
+import { describeLawVersion } from './lawLabels';
 import { describeLine } from './lineDescription';
-import {
-  describeLawVersion,
-  getInvoiceTitle,
-  getStageTitle,
-  getTotalLabel,
-  PARTY_ORDER,
-} from './reportLabels';
+import { getInvoiceTitle, getStageTitle, getTotalLabel, PARTY_ORDER } from './reportLabels';
 
 // Mail programs use proportional fonts, so the text aligns nothing in columns.
 

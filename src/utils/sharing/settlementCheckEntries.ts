@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { PRO_FEATURE_BY_BRANCH } from '../billing/proFeatures';
 import type {
   CivilInput,
   InstanceInput,
@@ -9,15 +10,10 @@ import type { Side } from '../fees/invoice/invoice';
 import type { SettlementCheckInput } from '../fees/settlementCheck/settlementCheckInput';
 import { createOwnCostQuotaText } from '../forms/settlementCheck/ownCostQuota';
 import { formatCents, formatCompactCents, formatFeeRate, formatPercent } from '../money/formatting';
-import { getStageName } from './reportLabels';
+import { joinParts } from './lineDescription';
+import { getInstanceName } from './reportLabels';
 
 export type Entry = { label: string; value: string };
-
-const BRANCH_FEATURES = { labour: 'labourCourt', online: 'onlineProcedure' } as const;
-
-function joinDetails(details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 function describeCostRule(
   { settlementCostRule, civil }: SettlementCheckInput,
@@ -64,7 +60,7 @@ function describeOutOfCourt(outOfCourt: OutOfCourtInput, t: TFunction): Entry {
   const { businessFeeRate, awardedValueCents } = outOfCourt;
   return {
     label: t('report.stage.outOfCourt'),
-    value: joinDetails([
+    value: joinParts([
       describeStageValue(outOfCourt, t),
       t('settlementCheck.case.businessFee', { rate: formatFeeRate(businessFeeRate) }),
       awardedValueCents > 0 &&
@@ -76,7 +72,7 @@ function describeOutOfCourt(outOfCourt: OutOfCourtInput, t: TFunction): Entry {
 function describePaymentOrder(paymentOrder: PaymentOrderInput, t: TFunction): Entry {
   return {
     label: t('report.stage.paymentOrder'),
-    value: joinDetails([
+    value: joinParts([
       describeStageValue(paymentOrder, t),
       paymentOrder.hasEnforcementOrder && t('report.line.enforcementOrderFee'),
     ]),
@@ -85,10 +81,10 @@ function describePaymentOrder(paymentOrder: PaymentOrderInput, t: TFunction): En
 
 /** The check varies the ending of the last instance, so its entered ending is not named. */
 function describeInstance(instance: InstanceInput, isLast: boolean, t: TFunction): Entry {
-  const { level, isRemitted, ending, courtOutlaysCents } = instance;
+  const { ending, courtOutlaysCents } = instance;
   return {
-    label: getStageName({ type: level, isRemitted }, t),
-    value: joinDetails([
+    label: getInstanceName(instance, t),
+    value: joinParts([
       isLast ? t('settlementCheck.case.openEnding') : t(`report.ending.${ending}`),
       describeStageValue(instance, t),
       t('settlementCheck.case.hearings', { count: instance.hearingCount }),
@@ -105,7 +101,7 @@ function describeSide(civil: CivilInput, side: Side, t: TFunction): Entry {
   const { hasLawyer, clientCount, hasLegalAid, isInputTaxDeductible } = civil[side];
   return {
     label: t(`settlementCheck.case.side.${side}`),
-    value: joinDetails([
+    value: joinParts([
       t(hasLawyer ? 'settlementCheck.case.withLawyer' : 'settlementCheck.case.withoutLawyer'),
       clientCount > 1 && t('settlementCheck.case.persons', { personCount: clientCount }),
       hasLegalAid && t('pro.feature.legalAid'),
@@ -123,7 +119,7 @@ export function listCaseEntries(civil: CivilInput, t: TFunction): Entry[] {
       : [
           {
             label: t('settlementCheck.case.court'),
-            value: t(`pro.feature.${BRANCH_FEATURES[courtBranch]}`),
+            value: t(`pro.feature.${PRO_FEATURE_BY_BRANCH[courtBranch]}`),
           },
         ]),
     ...(outOfCourt ? [describeOutOfCourt(outOfCourt, t)] : []),

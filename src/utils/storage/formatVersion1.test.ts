@@ -42,22 +42,22 @@ function parseDraft<Kind extends CalculationKind>(kind: Kind, draft: Drafts[Kind
   });
 }
 
-test('the settings load whole', () => {
+test('the settings load completely', () => {
   expect(decodeFixture(settings, settingsSchema)).toMatchObject(settings.data);
 });
 
-test('the entitlement loads whole', () => {
+test('the entitlement loads completely', () => {
   expect(decodeFixture(entitlement, entitlementRecordSchema)).toMatchObject(entitlement.data);
 });
 
-test('the drafts load whole', () => {
+test('the drafts load completely', () => {
   expect(decodeFixture(drafts, draftsSchema)).toMatchObject(drafts.data);
 });
 
 describe.each(KINDS)('%s', kind => {
   const { data } = CALCULATION_FIXTURES[kind];
 
-  test('the saved calculation loads whole', async () => {
+  test('the saved calculation loads completely', async () => {
     expect(await loadCalculation(kind)).toMatchObject(data);
   });
 

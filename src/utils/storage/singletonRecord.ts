@@ -39,7 +39,7 @@ export function createSingletonRecord<Value>(
     }
   }
 
-  async function write(value: Value): Promise<void> {
+  async function writeValue(value: Value): Promise<void> {
     try {
       await storage.setItem(key, encodeRecord(value));
       onProblemChange(null);
@@ -52,7 +52,7 @@ export function createSingletonRecord<Value>(
     isWritable = true;
     const writeNumber = ++writeCount;
     // Dragging a slider queues writes faster than they complete; only the latest is needed.
-    lastWrite = lastWrite.then(() => (writeNumber === writeCount ? write(value) : undefined));
+    lastWrite = lastWrite.then(() => (writeNumber === writeCount ? writeValue(value) : undefined));
     return lastWrite;
   }
 

@@ -77,7 +77,7 @@ export function hasCourtStage(form: CivilForm): boolean {
 }
 
 /** A labour court awards no out-of-court costs (§ 12a ArbGG). */
-export function canAwardBusinessFee(form: CivilForm): boolean {
+export function isBusinessFeeAwardable(form: CivilForm): boolean {
   return hasCourtStage(form) && form.courtBranch !== 'labour';
 }
 
@@ -96,9 +96,9 @@ export function hasLawyer(form: CivilForm, side: Side): boolean {
 
 /** Only a civil appeal can end by a rejection order (§ 522 Abs. 2 ZPO, § 66 Abs. 2 S. 3 ArbGG). */
 export function getEndingOptions(form: CivilForm, instance: InstanceForm): Ending[] {
-  const canBeRejected = instance.level === 'appeal' && form.courtBranch !== 'labour';
+  const isRejectable = instance.level === 'appeal' && form.courtBranch !== 'labour';
   return ENDINGS.filter(
-    ending => ending !== 'rejectionOrder' || canBeRejected || ending === instance.ending,
+    ending => ending !== 'rejectionOrder' || isRejectable || ending === instance.ending,
   );
 }
 
@@ -123,31 +123,31 @@ export function getApplicableQuestions(
   const { level, ending, isRemitted } = instance;
   const isFirst = level === 'first';
   const isAbandoned = ending === 'withdrawal' || ending === 'disposal';
-  const canEndBeforeGrounds = isAbandoned && !isFirst && !isRemitted;
-  const canHaveHearing =
-    ending !== 'rejectionOrder' && !(canEndBeforeGrounds && instance.isTerminatedBeforeGrounds);
-  const hearingCount = canHaveHearing ? findFieldValue('count', instance.hearingCount) ?? 1 : 0;
-  const lacksHearingFee = hearingCount === 0 && (isAbandoned || ending === 'rejectionOrder');
-  const doesOwnLawyerAttend = hearingCount > 0 && form.own.hasLawyer !== false;
+  const isEarlyEndingPossible = isAbandoned && !isFirst && !isRemitted;
+  const isHearingPossible =
+    ending !== 'rejectionOrder' && !(isEarlyEndingPossible && instance.isTerminatedBeforeGrounds);
+  const hearingCount = isHearingPossible ? findFieldValue('count', instance.hearingCount) ?? 1 : 0;
+  const isWithoutHearingFee = hearingCount === 0 && (isAbandoned || ending === 'rejectionOrder');
+  const isOwnLawyerAttending = hearingCount > 0 && form.own.hasLawyer !== false;
   return {
     appellant: !isFirst,
     defaultingParty: ending === 'default',
-    terminationBeforeGrounds: canEndBeforeGrounds,
-    hearingCount: canHaveHearing,
+    terminationBeforeGrounds: isEarlyEndingPossible,
+    hearingCount: isHearingPossible,
     contestedHearing:
       form.courtBranch === 'labour' &&
       isFirst &&
       !isRemitted &&
       hearingCount > 0 &&
       (isAbandoned || ending === 'acknowledgment'),
-    settlementConference: lacksHearingFee || (ending === 'default' && hearingCount < 2),
+    settlementConference: isWithoutHearingFee || (ending === 'default' && hearingCount < 2),
     extensiveEvidence: hearingCount >= EXTENSIVE_EVIDENCE_HEARING_COUNT,
     contestedCostDecision:
       !isRemitted &&
       (ending === 'disposal' || ending === 'settlement' || (ending === 'withdrawal' && isFirst)),
     creditExpiry: isRemitted,
-    substitute: doesOwnLawyerAttend && level !== 'revision',
-    travel: doesOwnLawyerAttend,
+    substitute: isOwnLawyerAttending && level !== 'revision',
+    travel: isOwnLawyerAttending,
     settlementValues: ending === 'settlement',
   };
 }

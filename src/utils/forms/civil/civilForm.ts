@@ -2,12 +2,16 @@ import * as v from 'valibot';
 import { INSTANCE_LEVELS, type InstanceOption } from '../../fees/civil/instanceSequence';
 import { lawVersionSchema } from '../../fees/inputSchemas';
 import { ENDINGS } from '../../fees/invoice/costReport';
+import { replaceEntry } from '../listEdits';
 import { travelFormSchema } from '../travelForm';
 import { costRuleFormSchema, DEFAULT_COST_RULE_FORM } from './costRuleForm';
 
 // In a stage, an empty `disputeValue` and a null law version stand for those of the case.
 
-const sideSchema = v.picklist(['own', 'opponent']);
+export const CLIENT_ROLES = ['plaintiff', 'defendant'] as const;
+export const SIDES = ['own', 'opponent'] as const;
+
+const sideSchema = v.picklist(SIDES);
 const stageLawVersionSchema = v.nullable(lawVersionSchema);
 
 const partyFormSchema = v.object({
@@ -68,7 +72,7 @@ const instanceFormSchema = v.object({
 
 export const civilFormSchema = v.object({
   disputeValue: v.string(),
-  clientRole: v.picklist(['plaintiff', 'defendant']),
+  clientRole: v.picklist(CLIENT_ROLES),
   courtBranch: v.picklist(['civil', 'labour', 'online']),
   own: partyFormSchema,
   opponent: partyFormSchema,
@@ -147,7 +151,5 @@ export function changeInstance(
   index: number,
   changes: Partial<InstanceForm>,
 ): InstanceForm[] {
-  return form.instances.map((instance, instanceIndex) =>
-    instanceIndex === index ? { ...instance, ...changes } : instance,
-  );
+  return replaceEntry(form.instances, index, changes);
 }

@@ -2,7 +2,7 @@ import type { Side } from '../../fees/invoice/invoice';
 import type { FieldReader } from '../fieldReader';
 import { readTravel } from '../travelForm';
 import {
-  canAwardBusinessFee,
+  isBusinessFeeAwardable,
   getActiveInstances,
   getApplicableQuestions,
   hasExtensiveEvidence,
@@ -32,7 +32,7 @@ function readOutOfCourt(reader: FieldReader, form: CivilForm): object {
     isSettled: outOfCourt.isSettled,
     disputeValueCents: reader.read('amount', 'disputeValueCents', outOfCourt.disputeValue),
     lawVersion: outOfCourt.lawVersion ?? undefined,
-    awardedValueCents: canAwardBusinessFee(form)
+    awardedValueCents: isBusinessFeeAwardable(form)
       ? reader.read('amount', 'awardedValueCents', outOfCourt.awardedValue)
       : 0,
   };
@@ -52,7 +52,7 @@ function readCourtStage(reader: FieldReader, stage: CourtStageForm): object {
 }
 
 function readInstance(reader: FieldReader, form: CivilForm, instance: InstanceForm): object {
-  const applies = getApplicableQuestions(form, instance);
+  const questions = getApplicableQuestions(form, instance);
   return {
     ...readCourtStage(reader, instance),
     level: instance.level,
@@ -60,23 +60,23 @@ function readInstance(reader: FieldReader, form: CivilForm, instance: InstanceFo
     ending: instance.ending,
     appellant: instance.appellant,
     defaultingParty: instance.defaultingParty,
-    hearingCount: applies.hearingCount
+    hearingCount: questions.hearingCount
       ? reader.readRequired('count', 'hearingCount', instance.hearingCount)
       : 0,
-    isHearingContested: !applies.contestedHearing || instance.isHearingContested,
-    hasSettlementConference: applies.settlementConference && instance.hasSettlementConference,
-    hasExtensiveEvidence: applies.extensiveEvidence && hasExtensiveEvidence(instance),
-    hasContestedCostDecision: applies.contestedCostDecision && instance.hasContestedCostDecision,
+    isHearingContested: !questions.contestedHearing || instance.isHearingContested,
+    hasSettlementConference: questions.settlementConference && instance.hasSettlementConference,
+    hasExtensiveEvidence: questions.extensiveEvidence && hasExtensiveEvidence(instance),
+    hasContestedCostDecision: questions.contestedCostDecision && instance.hasContestedCostDecision,
     isTerminatedBeforeGrounds:
-      applies.terminationBeforeGrounds && instance.isTerminatedBeforeGrounds,
-    isCreditExpired: applies.creditExpiry && instance.isCreditExpired,
-    hasSubstitute: applies.substitute && instance.hasSubstitute,
+      questions.terminationBeforeGrounds && instance.isTerminatedBeforeGrounds,
+    isCreditExpired: questions.creditExpiry && instance.isCreditExpired,
+    hasSubstitute: questions.substitute && instance.hasSubstitute,
     travel:
-      applies.travel && instance.travel
+      questions.travel && instance.travel
         ? readTravel(reader.enter('travel'), instance.travel)
         : undefined,
     courtOutlaysCents: reader.read('amount', 'courtOutlaysCents', instance.courtOutlays),
-    ...(applies.settlementValues && {
+    ...(questions.settlementValues && {
       settledValueCents: reader.read('amount', 'settledValueCents', instance.settledValue),
       extraSettlementValueCents: reader.read(
         'amount',

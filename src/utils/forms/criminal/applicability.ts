@@ -24,7 +24,7 @@ export function listActiveLevels(form: CriminalForm): StageLevel[] {
   return listPossibleLevels(form.procedureType).filter(level => form[level].isActive);
 }
 
-export function needsCourt(form: CriminalForm): boolean {
+export function shouldAskForCourt(form: CriminalForm): boolean {
   return (
     form.procedureType === 'criminal' &&
     listActiveLevels(form).some(level => isCourtRequired({ ...form[level], level }))

@@ -3,7 +3,7 @@ import { findChosenCents } from '../../fees/criminal/defenceFeeLines';
 import type { StageLevel } from '../../fees/criminal/feeCodes';
 import { listStageRangeFees, type RangeFee } from '../../fees/criminal/rangeFees';
 import type { LawVersion } from '../../law/lawVersions';
-import { createAmountText, createFieldText } from '../fieldText';
+import { createAmountText, createFieldText, createOptionalCountText } from '../fieldText';
 import { createTravelForm } from '../travelForm';
 import { type CriminalForm, INITIAL_CRIMINAL_FORM, type StageForm } from './criminalForm';
 import { getAmountKey, type TypedAmounts } from './typedAmounts';
@@ -72,10 +72,6 @@ function createTypedAmounts(input: CriminalInput): TypedAmounts {
   return amounts;
 }
 
-function createPageCountText(pageCount = 0): string {
-  return pageCount === 0 ? '' : String(pageCount);
-}
-
 export function createCriminalForm(
   savedInput: CriminalInput,
   caseLawVersion: LawVersion,
@@ -95,8 +91,8 @@ export function createCriminalForm(
     revision: createStageForm(input, 'revision', caseLawVersion),
     confiscationValue: hasConfiscationFee ? createAmountText(input.confiscationValueCents) : '',
     hasFileInspection: fileInspection !== undefined,
-    pageCount: createPageCountText(fileInspection?.pageCount),
-    colorPageCount: createPageCountText(fileInspection?.colorPageCount),
+    pageCount: createOptionalCountText(fileInspection?.pageCount),
+    colorPageCount: createOptionalCountText(fileInspection?.colorPageCount),
     hasShippingFee: fileInspection?.hasShippingFee ?? INITIAL_CRIMINAL_FORM.hasShippingFee,
     midpointPercent: createFieldText('decimal', input.midpointPercent ?? 100),
     amounts: createTypedAmounts(input),

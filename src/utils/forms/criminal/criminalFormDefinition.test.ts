@@ -12,7 +12,7 @@ function parseChanges(changes: Partial<CriminalForm>) {
   return criminalFormDefinition.parseForm({ ...INITIAL_CRIMINAL_FORM, ...changes }, OPTIONS);
 }
 
-function calculateTotal(changes: Partial<CriminalForm>) {
+function calculateFormTotalCents(changes: Partial<CriminalForm>) {
   const { calculation } = parseChanges(changes);
   return calculation && calculateTotalCents(calculation);
 }
@@ -76,7 +76,7 @@ test.each<[string, Partial<CriminalForm>, number]>([
     33_051_600,
   ],
 ])('total: %s', (_title, changes, expectedCents) => {
-  expect(calculateTotal(changes)).toBe(expectedCents);
+  expect(calculateFormTotalCents(changes)).toBe(expectedCents);
 });
 
 test.each<[string, Partial<CriminalForm>]>([

@@ -3,6 +3,7 @@ import type { StageLevel } from '../../fees/criminal/feeCodes';
 import type { RangeFee } from '../../fees/criminal/rangeFees';
 import { findAmountRangeIssues } from '../../fees/fieldIssues';
 import type { LawVersion } from '../../law/lawVersions';
+import { readCopies } from '../copiesForm';
 import type { FieldReader } from '../fieldReader';
 import { readTravel } from '../travelForm';
 import {
@@ -10,7 +11,7 @@ import {
   listActiveLevels,
   listAdjustableFees,
   listFineLevels,
-  needsCourt,
+  shouldAskForCourt,
 } from './applicability';
 import type { CriminalForm } from './criminalForm';
 import { getAmountKey, listTypedDayNumbers, type TypedAmounts } from './typedAmounts';
@@ -82,15 +83,6 @@ function readStage(
   };
 }
 
-/** `reader` is positioned at the file inspection. */
-function readFileInspection(reader: FieldReader, form: CriminalForm): object {
-  return {
-    pageCount: reader.read('count', 'pageCount', form.pageCount),
-    colorPageCount: reader.read('count', 'colorPageCount', form.colorPageCount),
-    hasShippingFee: form.hasShippingFee,
-  };
-}
-
 /** The answers that apply, as a candidate for the input schema. */
 export function readCriminalInput(
   reader: FieldReader,
@@ -99,12 +91,12 @@ export function readCriminalInput(
 ): Candidate<CriminalInput> {
   const levels = listActiveLevels(form);
   const fees = listAdjustableFees(form, caseLawVersion);
-  const needsFine = listFineLevels(form).length > 0;
+  const shouldAskForFine = listFineLevels(form).length > 0;
   const hasConfiscationFee = levels.some(level => form[level].hasConfiscationFee);
   return {
     procedureType: form.procedureType,
-    court: needsCourt(form) ? form.court : undefined,
-    fineCents: needsFine ? reader.readRequired('amount', 'fineCents', form.fine) : undefined,
+    court: shouldAskForCourt(form) ? form.court : undefined,
+    fineCents: shouldAskForFine ? reader.readRequired('amount', 'fineCents', form.fine) : undefined,
     isAppointed: form.isAppointed,
     hasBasicFee: form.hasBasicFee,
     stages: levels.map((level, index) => ({
@@ -119,7 +111,7 @@ export function readCriminalInput(
       ? reader.readRequired('amount', 'confiscationValueCents', form.confiscationValue)
       : 0,
     fileInspection: form.hasFileInspection
-      ? readFileInspection(reader.enter('fileInspection'), form)
+      ? readCopies(reader.enter('fileInspection'), form)
       : undefined,
     midpointPercent: form.isAppointed
       ? undefined

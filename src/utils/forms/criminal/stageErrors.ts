@@ -1,6 +1,6 @@
 import type { StageLevel } from '../../fees/criminal/feeCodes';
 import type { RangeFee } from '../../fees/criminal/rangeFees';
-import { type FieldErrors, selectErrors } from '../formResult';
+import { type FieldError, type FieldErrors, selectErrors } from '../formResult';
 import { listActiveLevels } from './applicability';
 import type { CriminalForm } from './criminalForm';
 import { listTypedKeys } from './typedAmounts';
@@ -31,4 +31,14 @@ export function listInvalidLevels(
       listTypedKeys(form.amounts, stageFees).some(key => errors[key] !== undefined)
     );
   });
+}
+
+/** Separates the error of a stage's main count from those of its rare inputs. */
+export function splitStageErrors(
+  stageErrors: FieldErrors,
+  hasTrial: boolean,
+): { countError?: FieldError; optionErrors: FieldErrors } {
+  const countField = hasTrial ? 'hearingDayCount' : 'nonTrialHearingCount';
+  const { [countField]: countError, ...optionErrors } = stageErrors;
+  return { countError, optionErrors };
 }

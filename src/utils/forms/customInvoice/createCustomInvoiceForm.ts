@@ -1,12 +1,12 @@
-import type { FileInspection } from '../../fees/criminal/fileInspection';
 import type {
   CreditInput,
   CustomInvoiceInput,
   FeeItem,
 } from '../../fees/customInvoice/customInvoiceInput';
+import { createCopiesForm } from '../copiesForm';
 import { createAmountText, createFieldText } from '../fieldText';
 import { createTravelForm } from '../travelForm';
-import type { CopiesForm, CreditForm, CustomInvoiceForm, ItemForm } from './customInvoiceForm';
+import type { CreditForm, CustomInvoiceForm, ItemForm } from './customInvoiceForm';
 
 function createItemForm(item: FeeItem): ItemForm {
   const { code, valueCents, rate, amountCents, hasClientIncrease, description = '' } = item;
@@ -33,18 +33,6 @@ function createCreditForm(credit: CreditInput): CreditForm {
     rate: createFieldText('rate', credit.rate),
     value: createAmountText(credit.valueCents),
     lawVersion: credit.lawVersion ?? null,
-  };
-}
-
-function createPageCountText(pageCount: number): string {
-  return pageCount === 0 ? '' : createFieldText('count', pageCount);
-}
-
-function createCopiesForm(copies: FileInspection): CopiesForm {
-  return {
-    pageCount: createPageCountText(copies.pageCount),
-    colorPageCount: createPageCountText(copies.colorPageCount),
-    hasShippingFee: copies.hasShippingFee,
   };
 }
 

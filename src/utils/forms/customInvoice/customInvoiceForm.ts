@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { lawVersionSchema } from '../../fees/inputSchemas';
+import { copiesFormSchema } from '../copiesForm';
 import { travelFormSchema } from '../travelForm';
 
 const itemFormSchema = v.object({
@@ -29,12 +30,6 @@ const creditFormSchema = v.object({
 
 const capFormSchema = v.object({ itemIndexes: v.array(v.number()) });
 
-const copiesFormSchema = v.object({
-  pageCount: v.string(),
-  colorPageCount: v.string(),
-  hasShippingFee: v.boolean(),
-});
-
 const advanceFormSchema = v.object({ description: v.string(), amount: v.string() });
 
 const disbursementFormSchema = v.object({ ...advanceFormSchema.entries, isVatFree: v.boolean() });
@@ -54,7 +49,6 @@ export const customInvoiceFormSchema = v.object({
 export type CustomInvoiceForm = v.InferOutput<typeof customInvoiceFormSchema>;
 export type ItemForm = v.InferOutput<typeof itemFormSchema>;
 export type CreditForm = v.InferOutput<typeof creditFormSchema>;
-export type CopiesForm = v.InferOutput<typeof copiesFormSchema>;
 export type AdvanceForm = v.InferOutput<typeof advanceFormSchema>;
 
 export const INITIAL_CUSTOM_INVOICE_FORM: CustomInvoiceForm = {
@@ -67,10 +61,4 @@ export const INITIAL_CUSTOM_INVOICE_FORM: CustomInvoiceForm = {
   copies: null,
   disbursements: [],
   advances: [],
-};
-
-export const INITIAL_COPIES_FORM: CopiesForm = {
-  pageCount: '',
-  colorPageCount: '',
-  hasShippingFee: false,
 };

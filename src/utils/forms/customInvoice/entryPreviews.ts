@@ -6,16 +6,15 @@ import { priceInvoiceItems } from '../../fees/customInvoice/priceInvoiceItems';
 import type { CalculationOptions } from '../../fees/inputSchemas';
 import { type CostLine, sumLineCents } from '../../fees/invoice/costLine';
 import type { LawVersion } from '../../law/lawVersions';
+import { type CopiesForm, readCopies } from '../copiesForm';
 import { createFieldReader } from '../fieldReader';
 import { type FieldErrors, selectErrors, validateForm } from '../formResult';
 import {
-  type CopiesForm,
   type CustomInvoiceForm,
   INITIAL_CUSTOM_INVOICE_FORM,
   type ItemForm,
 } from './customInvoiceForm';
 import { customInvoiceFormDefinition } from './customInvoiceFormDefinition';
-import { readCopies } from './readCustomInvoiceInput';
 
 /** `amountCents` is null if the entry cannot be priced. `errors` are relative to the entry. */
 type EntryPreview = { amountCents: number | null; errors: FieldErrors };

@@ -8,6 +8,7 @@ import {
 import type { LawVersion } from '../../law/lawVersions';
 import { findVvTitle } from '../../schedules/vvTexts';
 import type { FieldErrors } from '../formResult';
+import { removeEntry } from '../listEdits';
 import type { AdvanceForm, CreditForm, CustomInvoiceForm, ItemForm } from './customInvoiceForm';
 import { isValueFee } from './readCustomInvoiceInput';
 
@@ -29,9 +30,9 @@ const USUAL_CREDIT_RATE_TEXT = '0,65';
 
 /** VV 3308 is not raised if VV 3305 has been (Anm. to VV 3308). */
 function shouldIncrease(code: string, items: ItemForm[]): boolean {
-  const followsPaymentOrder =
+  const isAfterPaymentOrder =
     code === ENFORCEMENT_ORDER_CODE && items.some(item => item.code === PAYMENT_ORDER_CODE);
-  return !followsPaymentOrder && INCREASED_TITLE_PATTERN.test(findVvTitle(code) ?? '');
+  return !isAfterPaymentOrder && INCREASED_TITLE_PATTERN.test(findVvTitle(code) ?? '');
 }
 
 /** The new item takes over the last value among `items`. */
@@ -48,20 +49,6 @@ export function appendItem(items: ItemForm[], code: string, description = ''): I
     description,
   };
   return [...items, item];
-}
-
-export function replaceEntry<Entry>(
-  entries: Entry[],
-  index: number,
-  changes: Partial<Entry>,
-): Entry[] {
-  return entries.map((entry, entryIndex) =>
-    entryIndex === index ? { ...entry, ...changes } : entry,
-  );
-}
-
-export function removeEntry<Entry>(entries: Entry[], index: number): Entry[] {
-  return entries.filter((_entry, entryIndex) => entryIndex !== index);
 }
 
 /** Credits and caps follow their items. A credit against the removed item is left without one. */

@@ -1,16 +1,10 @@
-import type { FileInspection } from '../../fees/criminal/fileInspection';
 import type { FeeItem } from '../../fees/customInvoice/customInvoiceInput';
 import { type FeePricing, getFeePricing, isRegularFee } from '../../fees/customInvoice/feePricing';
 import type { LawVersion } from '../../law/lawVersions';
+import { readCopies } from '../copiesForm';
 import type { FieldReader } from '../fieldReader';
 import { readTravel } from '../travelForm';
-import type {
-  AdvanceForm,
-  CopiesForm,
-  CreditForm,
-  CustomInvoiceForm,
-  ItemForm,
-} from './customInvoiceForm';
+import type { AdvanceForm, CreditForm, CustomInvoiceForm, ItemForm } from './customInvoiceForm';
 
 /** True if the item is priced by a value and a rate. */
 export function isValueFee(item: ItemForm, pricing: FeePricing): boolean {
@@ -81,15 +75,6 @@ function readCredit(reader: FieldReader, credit: CreditForm): object {
     rate: reader.read('rate', 'rate', credit.rate),
     valueCents: reader.read('amount', 'valueCents', credit.value),
     lawVersion: credit.lawVersion ?? undefined,
-  };
-}
-
-/** `reader` is positioned at the copies input. */
-export function readCopies(reader: FieldReader, copies: CopiesForm): Partial<FileInspection> {
-  return {
-    pageCount: reader.read('count', 'pageCount', copies.pageCount),
-    colorPageCount: reader.read('count', 'colorPageCount', copies.colorPageCount),
-    hasShippingFee: copies.hasShippingFee,
   };
 }
 

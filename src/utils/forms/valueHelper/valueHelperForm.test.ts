@@ -4,19 +4,21 @@ import {
   type ValueHelperForm,
 } from './valueHelperForm';
 
-function parse(changes: Partial<ValueHelperForm>) {
+function parseChanges(changes: Partial<ValueHelperForm>) {
   return parseValueHelperForm({ ...INITIAL_VALUE_HELPER_FORM, ...changes });
 }
 
 test('ignores invalid text in the fields of another matter', () => {
-  expect(parse({ monthly: '800', arrears: 'x', claim: '-1' }).calculation).toEqual({
+  expect(parseChanges({ monthly: '800', arrears: 'x', claim: '-1' }).calculation).toEqual({
     kind: 'eviction',
     monthlyCents: 80_000,
   });
 });
 
 test('skips empty claims', () => {
-  expect(parse({ matter: 'severalClaims', claims: ['', '1.250,50 €', ' '] }).calculation).toEqual({
+  expect(
+    parseChanges({ matter: 'severalClaims', claims: ['', '1.250,50 €', ' '] }).calculation,
+  ).toEqual({
     kind: 'severalClaims',
     claimsCents: [125_050],
   });
@@ -32,7 +34,7 @@ test.each<[Partial<ValueHelperForm>, string, string]>([
   [{ matter: 'severalClaims', claims: ['100', 'x'] }, 'claimsCents.1', 'invalidCharacter'],
   [{ matter: 'counterclaim', claim: '100' }, 'counterclaimCents', 'required'],
 ])('%j has no result and, at %s, the error %s', (changes, path, expectedCode) => {
-  expect(parse(changes)).toEqual({
+  expect(parseChanges(changes)).toEqual({
     calculation: null,
     errors: { [path]: expect.objectContaining({ code: expectedCode }) },
   });

@@ -2,7 +2,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import type { SavedCalculation } from '../src/utils/storage/savedCalculations';
 import { createStoredItems } from './fixtures/storage/savedRecords';
-import { fill, matchName, openTab, press, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
+import { advanceTime, fillField, openTab, pressControl } from './userActions';
 
 export const TITLE_LABEL = 'Titel oder Aktenzeichen';
 
@@ -12,23 +13,15 @@ export async function renderSavedTab(...records: SavedCalculation[]) {
   return services;
 }
 
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export function queryRow(title: string) {
-  return screen.queryByRole('button', { name: matchName(title) });
-}
-
 export async function saveAs(title: string) {
-  await press('Speichern');
-  await fill(TITLE_LABEL, title);
-  await press('Speichern');
+  await pressControl('Speichern');
+  await fillField(TITLE_LABEL, title);
+  await pressControl('Speichern');
 }
 
 export async function chooseRowAction(title: string, action: string) {
-  await press(`Aktionen, ${title}`);
-  await press(action);
+  await pressControl(`Aktionen, ${title}`);
+  await pressControl(action);
 }
 
 /** Drags a row by `translationX` through its pan gesture and lets the animation finish. */
