@@ -1,16 +1,23 @@
 const REACT_NATIVE_PRESET = 'module:@react-native/babel-preset';
 
+/** Screens, schedule texts and help articles, which must cost nothing at start. */
+const LAZY_IMPORT_PATTERN = /(Screen|Texts|Articles)$/;
+
 module.exports = {
   presets: [REACT_NATIVE_PRESET],
   // React Compiler must run first. It memoizes, so that a keystroke renders only what it changes.
   plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
-  // A module of the app is evaluated at its first use, so that screens, schedule texts and help
-  // articles cost nothing at start.
+  // Bundles only the Paper components in use.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
   overrides: [
     {
       test: './src',
-      exclude: /\.test\.tsx?$/,
-      presets: [[REACT_NATIVE_PRESET, { lazyImportExportTransform: () => true }]],
+      presets: [
+        [
+          REACT_NATIVE_PRESET,
+          { lazyImportExportTransform: source => LAZY_IMPORT_PATTERN.test(source) },
+        ],
+      ],
     },
   ],
 };

@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../context/theme/tokens';
-import type { FieldError } from '../utils/forms/formResult';
 import type { HelpId } from '../utils/help/helpIds';
 import { ChipGroup, type ChipGroupProps } from './ChipGroup';
 import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
 
-type Props<Value> = ChipGroupProps<Value> & { helpId?: HelpId; hint?: string; error?: FieldError };
+type Props<Value> = ChipGroupProps<Value> & { helpId?: HelpId; hint?: string };
 
 /** A labelled group of chips, as a row of a card. */
 export function ChoiceField<Value>({
   helpId,
   hint,
-  error,
   ...chipGroupProps
 }: Props<Value>): ReactElement {
   return (
     <View style={styles.container}>
       <FieldLabel label={chipGroupProps.label} helpId={helpId} />
       <ChipGroup {...chipGroupProps} />
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage hint={hint} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Below this width per unit of font scale, the number moves above the label. */
-const MINIMUM_WIDTH_FOR_COLUMNS = 360;
+const MINIMUM_WIDTH_FOR_COLUMNS_DP = 360;
 
 type Props = {
   reference: string;
@@ -31,50 +31,66 @@ export function CostLineRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MINIMUM_WIDTH_FOR_COLUMNS;
-  const isStacked = reference !== '' && (shouldStack || isNarrow);
+  const isNarrow = width / fontScale < MINIMUM_WIDTH_FOR_COLUMNS_DP;
   const amountText = formatCents(amountCents);
-  const badge = reference === '' ? null : <CodeBadge text={reference} />;
-  const amount = <Text>{amountText}</Text>;
+  const amount = <Text style={styles.amount}>{amountText}</Text>;
   const texts = (
-    <View style={!isStacked && styles.texts}>
+    <>
       <Text>{label}</Text>
       {detail !== null && (
         <Text variant="caption" color="textMuted">
           {detail}
         </Text>
       )}
-    </View>
+    </>
   );
+
+  function renderContent(): ReactElement {
+    if (reference === '') {
+      return (
+        <View style={[styles.columns, styles.wrapping]}>
+          <View style={styles.naturalTexts}>{texts}</View>
+          {amount}
+        </View>
+      );
+    }
+    if (shouldStack || isNarrow) {
+      return (
+        <>
+          <View style={styles.columns}>
+            <CodeBadge text={reference} />
+            {amount}
+          </View>
+          {texts}
+        </>
+      );
+    }
+    return (
+      <View style={styles.columns}>
+        <CodeBadge text={reference} />
+        <View style={styles.texts}>{texts}</View>
+        {amount}
+      </View>
+    );
+  }
+
   return (
     <Touchable
       aria-label={[reference, label, detail, amountText].filter(Boolean).join(', ')}
       accessibilityHint={t('report.lineHint')}
       onPress={onPress}
-      style={[styles.row, !isStacked && styles.columns]}
+      style={styles.row}
     >
-      {isStacked ? (
-        <>
-          <View style={styles.columns}>
-            {badge}
-            <View style={styles.texts} />
-            {amount}
-          </View>
-          {texts}
-        </>
-      ) : (
-        <>
-          {badge}
-          {texts}
-          {amount}
-        </>
-      )}
+      {renderContent()}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.small },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  row: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingVertical: SPACING.small },
+  columns: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.small },
+  wrapping: { flexWrap: 'wrap' },
   texts: { flex: 1 },
+  naturalTexts: { flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../context/theme/tokens';
+import { describeError } from '../utils/forms/errorText';
 import type { FieldError } from '../utils/forms/formResult';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -11,7 +12,7 @@ type Props = { error?: FieldError; hint?: string };
 /** The error below a field, or else its hint. */
 export function FieldMessage({ error, hint }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const errorText = error ? t(`errors.${error.code}`, { replace: error.params }) : null;
+  const errorText = error ? describeError(error, t) : null;
   useAnnouncement(errorText);
   if (errorText !== null) {
     return (

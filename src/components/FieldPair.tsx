@@ -2,14 +2,14 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../context/theme/tokens';
 
-const MINIMUM_FIELD_WIDTH = 136;
+const MINIMUM_FIELD_WIDTH_DP = 136;
 
 type Props = { isStacked?: boolean; children: ReactNode };
 
 /** Two fields or buttons side by side, or stacked where width or font scale require it. */
 export function FieldPair({ isStacked, children }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const flexBasis = isStacked ? '100%' : MINIMUM_FIELD_WIDTH * fontScale;
+  const flexBasis = isStacked ? '100%' : MINIMUM_FIELD_WIDTH_DP * fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, child => (

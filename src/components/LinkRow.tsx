@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A value that leaves the label less than this moves to its own line. */
-const MINIMUM_LABEL_WIDTH = 104;
+const MINIMUM_LABEL_WIDTH_DP = 104;
 
 type Props = {
   label: string;
@@ -48,7 +48,7 @@ export function LinkRow({
           </View>
         )}
         <View style={styles.texts}>
-          <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH * fontScale }]}>
+          <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH_DP * fontScale }]}>
             <RowLabel label={label} description={description} isLocked={isLocked} />
           </View>
           {value !== undefined && (

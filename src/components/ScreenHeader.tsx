@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 const MAXIMUM_TITLE_SCALE = 1.3;
 /** On a narrower phone, a title shares its line with the actions only at the next smaller size. */
-const MINIMUM_WIDTH_FOR_LARGE_TITLE = 360;
+const MINIMUM_WIDTH_FOR_LARGE_TITLE_DP = 360;
 
 function getTitleVariant(hasBackButton: boolean, isNarrow: boolean): TextVariant {
   if (hasBackButton) {
@@ -35,7 +35,7 @@ export function ScreenHeader({ title, hasBackButton, actions }: Props): ReactEle
       <View style={styles.content}>
         <Text
           role="heading"
-          variant={getTitleVariant(hasBackButton, width < MINIMUM_WIDTH_FOR_LARGE_TITLE)}
+          variant={getTitleVariant(hasBackButton, width < MINIMUM_WIDTH_FOR_LARGE_TITLE_DP)}
           maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
           style={styles.title}
         >

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, type RefObject, useEffect, useRef } from 'react';
 
 /** Each keystroke renders every mounted row again, so few are mounted beyond the viewport. */
-const DRAW_DISTANCE = 80;
+const DRAW_DISTANCE_DP = 80;
 /** New results start at the top instead of following the row that was visible. */
 const NO_POSITION_ANCHOR = { disabled: true };
 
@@ -28,7 +28,7 @@ export function SearchableList<Item>({
   return (
     <FlashList
       ref={ref}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={DRAW_DISTANCE_DP}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

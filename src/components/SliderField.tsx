@@ -14,8 +14,8 @@ import { RowLabel } from './RowLabel';
 import { Text } from './Text';
 import { useFieldFocus } from './useFieldFocus';
 
-const AMOUNT_INPUT_WIDTH = 68;
-const PERCENT_INPUT_WIDTH = 44;
+const AMOUNT_INPUT_WIDTH_DP = 68;
+const PERCENT_INPUT_WIDTH_DP = 44;
 
 type Props = {
   label: string;
@@ -53,7 +53,8 @@ export function SliderField({ label, kind, slider, scaleLabels, ...props }: Prop
   const { fontScale } = useWindowDimensions();
   const { containerRef, focus } = useFieldFocus();
   const error = getVisibleError(props.error, focus.isFocused);
-  const inputWidth = (kind === 'amount' ? AMOUNT_INPUT_WIDTH : PERCENT_INPUT_WIDTH) * fontScale;
+  const inputWidth =
+    (kind === 'amount' ? AMOUNT_INPUT_WIDTH_DP : PERCENT_INPUT_WIDTH_DP) * fontScale;
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
       <View style={styles.row}>

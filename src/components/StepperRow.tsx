@@ -14,8 +14,8 @@ import { RowMessage } from './RowMessage';
 import { Touchable } from './Touchable';
 import { useFieldFocus } from './useFieldFocus';
 
-const INPUT_WIDTH = 40;
-const MINIMUM_LABEL_WIDTH = 112;
+const INPUT_WIDTH_DP = 40;
+const MINIMUM_LABEL_WIDTH_DP = 112;
 
 type Props = StepRange & {
   label: string;
@@ -25,7 +25,6 @@ type Props = StepRange & {
   error?: FieldError;
   hint?: string;
   helpId?: HelpId;
-  isLocked?: boolean;
 };
 
 /** A count or a fee rate that can be typed, or stepped by 1 or 0.1. */
@@ -60,8 +59,8 @@ export function StepperRow({
   return (
     <View ref={containerRef} collapsable={false}>
       <View style={styles.row}>
-        <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH * fontScale }]}>
-          <RowLabel label={label} description={props.description} isLocked={props.isLocked} />
+        <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH_DP * fontScale }]}>
+          <RowLabel label={label} description={props.description} />
         </View>
         <View style={styles.controls}>
           <View style={styles.stepper}>
@@ -76,7 +75,7 @@ export function StepperRow({
               onChangeText={onChangeText}
               focus={focus}
               variant="bodyStrong"
-              style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+              style={[styles.input, { width: INPUT_WIDTH_DP * fontScale }]}
             />
             {renderButton(1)}
           </View>

@@ -8,8 +8,8 @@ import { appendProLabel } from './ProBadge';
 import { RowLabel } from './RowLabel';
 import { Touchable } from './Touchable';
 
-const TRACK_WIDTH = 46;
-const THUMB_SIZE = 20;
+const TRACK_WIDTH_DP = 46;
+const THUMB_SIZE_DP = 20;
 
 type Props = {
   label: string;
@@ -60,15 +60,15 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.small,
   },
   track: {
-    width: TRACK_WIDTH,
+    width: TRACK_WIDTH_DP,
     padding: SPACING.tiny,
     borderRadius: RADII.round,
     backgroundColor: colors.surfaceVariant,
   },
   activeTrack: { backgroundColor: colors.primary, alignItems: 'flex-end' },
   thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    width: THUMB_SIZE_DP,
+    height: THUMB_SIZE_DP,
     borderRadius: RADII.round,
     backgroundColor: colors.textMuted,
   },

@@ -11,7 +11,7 @@ import { useAnnouncement } from './useAnnouncement';
 const MAXIMUM_FONT_SCALE = 1.3;
 const LONG_AMOUNT_LENGTH = 11;
 /** Keeps the height steady when a long amount switches to the smaller size. */
-export const TOTAL_BAR_HEIGHT = 74;
+export const TOTAL_BAR_HEIGHT_DP = 74;
 
 type Props = {
   caption: string;
@@ -47,7 +47,7 @@ export function TotalBar({ caption, totalCents, action }: Props): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
-    minHeight: TOTAL_BAR_HEIGHT,
+    minHeight: TOTAL_BAR_HEIGHT_DP,
     alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -19,7 +19,6 @@ type Props = Pick<
   | 'testID'
 > & {
   onPress: () => void;
-  onLongPress?: () => void;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

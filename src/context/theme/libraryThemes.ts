@@ -1,12 +1,13 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as baseTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './theme';
 import { FONTS } from './tokens';
 
+/** Both themes extend Paper's default: importing its dark one would bundle the whole library. */
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal' } }),
     colors: {
       ...baseTheme.colors,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
-import { TOTAL_BAR_HEIGHT } from '../../components/TotalBar';
+import { TOTAL_BAR_HEIGHT_DP } from '../../components/TotalBar';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppStores } from '../../context/storeHooks';
 import { RADII, SIZES, SPACING } from '../../context/theme/tokens';
@@ -34,6 +34,6 @@ export function MessageBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: SIZES.tabBar, maxWidth: SIZES.column, alignSelf: 'center' },
-  raised: { bottom: SIZES.tabBar + TOTAL_BAR_HEIGHT },
+  raised: { bottom: SIZES.tabBar + TOTAL_BAR_HEIGHT_DP },
   bar: { marginHorizontal: SPACING.large, borderRadius: RADII.field },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useIsCramped } from '../../components/useIsCramped';
+import { useIsHeightLimited } from '../../components/useIsHeightLimited';
 import { useHasPro } from '../../context/storeHooks';
 import { type Calculator, useCalculator } from '../../context/useCalculator';
 import { compareSettlement } from '../../utils/fees/settlementCheck/compareSettlement';
@@ -38,7 +38,7 @@ function getHint({ problem, errors }: Calculator<'settlementCheck'>, t: TFunctio
 export function SettlementCheckScreen(): ReactElement {
   const { t } = useTranslation();
   const hasPro = useHasPro();
-  const isCramped = useIsCramped();
+  const isHeightLimited = useIsHeightLimited();
   const calculator = useCalculator('settlementCheck');
   const title = t('pro.feature.settlementCheck');
   if (!hasPro) {
@@ -61,7 +61,7 @@ export function SettlementCheckScreen(): ReactElement {
           comparison={comparison}
           clientRole={form.civil.clientRole}
           hint={getHint(calculator, t)}
-          isCompact={isCramped}
+          isCompact={isHeightLimited}
         />
       }
     >

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useIsCramped } from '../../components/useIsCramped';
+import { useIsHeightLimited } from '../../components/useIsHeightLimited';
 import { useCalculator } from '../../context/useCalculator';
 import { calculateSimpleFee } from '../../utils/fees/simple/calculateSimpleFee';
 import { findFieldValue } from '../../utils/forms/fieldText';
@@ -23,7 +23,7 @@ export function SimpleScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const gate = useProGate();
-  const isCramped = useIsCramped();
+  const isHeightLimited = useIsHeightLimited();
   const calculator = useCalculator('simple');
   const { form, errors, options, calculation, updateForm } = calculator;
   const fee = calculation && calculateSimpleFee(calculation.input, calculation);
@@ -43,7 +43,7 @@ export function SimpleScreen(): ReactElement {
           fee={fee}
           feeRate={feeRate}
           hasLegalAid={form.hasLegalAid}
-          hasFigures={!isCramped}
+          hasFigures={!isHeightLimited}
         />
       }
     >

@@ -25,6 +25,15 @@ export const simpleScenes: Scene[] = [
       await app.fill(app.t('simple.feeRate'), '4');
     },
   },
+  {
+    name: 'simple-render-error',
+    async arrange(app) {
+      // Without its getter, formatting the result throws during the render.
+      await app.page.evaluate(() => Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format'));
+      await app.find('textbox', app.t('common.subjectValue')).fill('12500');
+      await app.find('button', app.t('common.crash.restart')).waitFor();
+    },
+  },
   { name: 'simple-law-versions', arrange: app => app.press(app.t('law.title')) },
   { name: 'simple-menu', arrange: app => app.press(app.t('common.moreActions')) },
   {

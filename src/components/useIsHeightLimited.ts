@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
-const MINIMUM_FREE_HEIGHT = 440;
+const MINIMUM_FREE_HEIGHT_DP = 440;
 
 /** True if the keyboard or the font scale leaves so little height that pinned content must shrink. */
-export function useIsCramped(): boolean {
+export function useIsHeightLimited(): boolean {
   const { height, fontScale } = useWindowDimensions();
-  return (height - useKeyboardHeight()) / fontScale < MINIMUM_FREE_HEIGHT;
+  return (height - useKeyboardHeight()) / fontScale < MINIMUM_FREE_HEIGHT_DP;
 }
