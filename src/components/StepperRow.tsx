@@ -15,7 +15,15 @@ import { Touchable } from './Touchable';
 import { useFieldFocus } from './useFieldFocus';
 
 const INPUT_WIDTH_DP = 40;
-const MINIMUM_LABEL_WIDTH_DP = 112;
+const MINIMUM_LABEL_WIDTH_DP = 88;
+/** An upper estimate for body text. */
+const CHARACTER_WIDTH_DP = 8;
+
+/** The stepper moves below a label whose longest word would not fit beside it. */
+function estimateLabelWidthDp(label: string): number {
+  const longestWordLength = Math.max(...label.split(' ').map(word => word.length));
+  return Math.max(longestWordLength * CHARACTER_WIDTH_DP, MINIMUM_LABEL_WIDTH_DP);
+}
 
 type Props = StepRange & {
   label: string;
@@ -59,7 +67,7 @@ export function StepperRow({
   return (
     <View ref={containerRef} collapsable={false}>
       <View style={styles.row}>
-        <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH_DP * fontScale }]}>
+        <View style={[styles.label, { flexBasis: estimateLabelWidthDp(label) * fontScale }]}>
           <RowLabel label={label} description={props.description} />
         </View>
         <View style={styles.controls}>
