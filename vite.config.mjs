@@ -13,7 +13,10 @@ export default defineConfig({
     }),
   ],
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  optimizeDeps: {
+    include: ['react/compiler-runtime'],
+    rolldownOptions: { resolve: { extensions } },
+  },
   oxc: { jsx: { runtime: 'automatic' } },
   define: { __DEV__: 'false', global: 'globalThis' },
   build: { outDir: '../../build/preview', emptyOutDir: true },

@@ -1,13 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../context/theme/tokens';
-import { formatCents } from '../utils/money/formatting';
-import { Text } from './Text';
+import { SIZES } from '../context/theme/tokens';
+import { TitleWithAmount } from './TitleWithAmount';
 
-type Props = {
-  title: string;
-  /** Null shows a dash; undefined shows no amount. */
-  amountCents?: number | null;
+type Props = ComponentProps<typeof TitleWithAmount> & {
   /** A help or icon button at the end of the row. */
   action?: ReactNode;
 };
@@ -15,12 +11,7 @@ type Props = {
 export function CardHeader({ title, amountCents, action }: Props): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.texts}>
-        <Text role="heading" variant="subheading" style={styles.title}>
-          {title}
-        </Text>
-        {amountCents !== undefined && <Text variant="bodyStrong">{formatCents(amountCents)}</Text>}
-      </View>
+      <TitleWithAmount title={title} amountCents={amountCents} />
       {action}
     </View>
   );
@@ -28,14 +19,4 @@ export function CardHeader({ title, amountCents, action }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.row, flexDirection: 'row', alignItems: 'center' },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.small,
-    paddingVertical: SPACING.small,
-  },
-  title: { flexShrink: 1 },
 });

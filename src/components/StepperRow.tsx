@@ -20,8 +20,10 @@ const MINIMUM_LABEL_WIDTH_DP = 88;
 const CHARACTER_WIDTH_DP = 8;
 
 /** The stepper moves below a label whose longest word would not fit beside it. */
-function estimateLabelWidthDp(label: string): number {
-  const longestWordLength = Math.max(...label.split(' ').map(word => word.length));
+function estimateLabelWidthDp(label: string, description = ''): number {
+  const longestWordLength = Math.max(
+    ...`${label} ${description}`.split(' ').map(word => word.length),
+  );
   return Math.max(longestWordLength * CHARACTER_WIDTH_DP, MINIMUM_LABEL_WIDTH_DP);
 }
 
@@ -67,7 +69,12 @@ export function StepperRow({
   return (
     <View ref={containerRef} collapsable={false}>
       <View style={styles.row}>
-        <View style={[styles.label, { flexBasis: estimateLabelWidthDp(label) * fontScale }]}>
+        <View
+          style={[
+            styles.label,
+            { flexBasis: estimateLabelWidthDp(label, props.description) * fontScale },
+          ]}
+        >
           <RowLabel label={label} description={props.description} />
         </View>
         <View style={styles.controls}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountRow } from '../../components/AmountRow';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { TitleWithAmount } from '../../components/TitleWithAmount';
 import { Touchable } from '../../components/Touchable';
 import { SIZES, SPACING } from '../../context/theme/tokens';
 import type { Calculation } from '../../utils/fees/calculation';
@@ -59,12 +59,7 @@ export function StageSection({
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <View style={styles.texts}>
-          <Text variant="subheading" style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="bodyStrong">{totalText}</Text>
-        </View>
+        <TitleWithAmount title={title} amountCents={stage.totalCents} />
         <Icon
           name={isExpanded ? 'chevron-up' : 'chevron-down'}
           color="textMuted"
@@ -92,14 +87,4 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     marginVertical: -SPACING.tiny,
   },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.small,
-    paddingVertical: SPACING.small,
-  },
-  title: { flexShrink: 1 },
 });
